@@ -1,0 +1,30 @@
+export default {
+  age: {
+    days_zero: 'Born today',
+    days_one: '1 day',
+    days_other: '{{count}} days',
+    weeks: '{{count}} weeks',
+    months: '{{count}} months',
+    years: '{{count}} years',
+  },
+  chipLabel: '{{capitalizedName}}, {{age}}. Switch or add a baby',
+  form: {
+    name: 'Name',
+    birthDate: 'Birth date',
+    sex: 'Sex',
+    sexHint: 'Optional, for growth charts',
+    girl: 'Girl',
+    boy: 'Boy',
+    skip: 'Skip',
+    bornEarly: 'Born early',
+    bornEarlyHint: 'Over 3 weeks early? We adjust the age',
+    dueDate: 'Due date',
+  },
+  errors: {
+    birthDateMissing: 'Choose the birth date',
+    birthDateInFuture: "The birth date can't be in the future",
+    dueDateMissing: 'Choose the due date, or turn off Born early',
+    dueDateNotAfterBirth: 'The due date must be after the birth date',
+    dueDateTooLate: 'The due date must be within 20 weeks of the birth',
+  },
+} as const;

@@ -1,0 +1,28 @@
+export default {
+  appName: 'Hushlet',
+  back: 'Back',
+  cancel: 'Cancel',
+  chooseDate: 'Choose a date',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  optional: 'Optional',
+  premium: 'Premium',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  yourBaby: 'your baby',
+  yourBabyCapitalized: 'Your baby',
+  saveError: "We couldn't save that. Free up some storage and try again.",
+  unreadableMonthError:
+    "We couldn't read that month, so we won't save over it. Restart Hushlet and try again.",
+  discard: {
+    title: 'Discard your changes?',
+    body: "What you entered hasn't been saved.",
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+  time: {today: 'Today', yesterday: 'Yesterday', hours: 'h', minutes: 'min', seconds: 's'},
+} as const;

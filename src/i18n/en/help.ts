@@ -1,0 +1,3 @@
+export default {
+  title: 'When to get help',
+} as const;

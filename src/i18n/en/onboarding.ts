@@ -1,0 +1,32 @@
+export default {
+  step: '{{stepNumber}} of {{stepCount}}',
+  welcome: {
+    tagline: 'A little help with every cry, feed and nap.',
+    privacy: 'No account. Recordings are never uploaded.',
+    start: 'Get started',
+    restore: 'I have a backup',
+  },
+  details: {title: 'Who are we looking after?', body: 'Age sets the sleep guide and milestones.'},
+  disclaimer: {
+    title: 'A guide, not a doctor',
+    body: 'Hushlet is not a medical device and does not diagnose.',
+    resultsTitle: 'Results are a starting point',
+    resultsBody: 'They can be wrong. You know {{name}} best.',
+    doctorTitle: 'Worried? Call your doctor',
+    doctorBody: 'Especially for a fever or an unusual cry.',
+    emergencyTitle: 'In an emergency, call for help',
+    emergencyBody: 'Trouble breathing, blue skin or a seizure.',
+    accept: 'I understand',
+  },
+  tracking: {
+    title: 'May we see which ad brought you here?',
+    body: 'It tells us which of our ads work. Hushlet is the same either way.',
+    privateTitle: 'Never shared with advertisers',
+    privateBody: 'Recordings, diary, photos or names.',
+    onceTitle: 'We only ask once',
+    onceBody: 'Change it later in Privacy choices.',
+    systemPromptHint: 'You choose on the next screen.',
+    deny: 'No thanks',
+    allow: 'Allow',
+  },
+} as const;
