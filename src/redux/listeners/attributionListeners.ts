@@ -1,0 +1,3 @@
+import type {StartListening} from '../types';
+
+export function startAttributionListeners(_startListening: StartListening): void {}

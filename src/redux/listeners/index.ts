@@ -1,0 +1,14 @@
+import type {StartListening} from '../types';
+import {startAttributionListeners} from './attributionListeners';
+import {startPlaybackListeners} from './playbackListeners';
+import {startPremiumListeners} from './premiumListeners';
+import {startReminderListeners} from './reminderListeners';
+import {startStorageListeners} from './storageListeners';
+
+export function startListeners(startListening: StartListening): void {
+  startAttributionListeners(startListening);
+  startPlaybackListeners(startListening);
+  startPremiumListeners(startListening);
+  startReminderListeners(startListening);
+  startStorageListeners(startListening);
+}

@@ -1,0 +1,3 @@
+import type {StartListening} from '../types';
+
+export function startPremiumListeners(_startListening: StartListening): void {}

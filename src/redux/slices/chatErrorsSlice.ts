@@ -1,0 +1,11 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const initialState = {};
+
+const chatErrorsSlice = createSlice({
+  name: 'chatErrors',
+  initialState,
+  reducers: {},
+});
+
+export default chatErrorsSlice.reducer;

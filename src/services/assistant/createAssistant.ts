@@ -1,0 +1,5 @@
+import type {Assistant} from './types';
+
+export function createAssistant(): Assistant {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Billing} from './types';
+
+export function createBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Reminders} from './types';
+
+export function createReminders(): Reminders {
+  return {};
+}
