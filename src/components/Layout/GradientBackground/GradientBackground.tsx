@@ -1,0 +1,28 @@
+import {memo, type ReactElement, useId} from 'react';
+import {StyleSheet} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {colors} from '../../../theme';
+
+function GradientBackground(): ReactElement {
+  const gradientId = useId();
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="0 0 1 1"
+      preserveAspectRatio="none"
+      style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.backgroundTop} />
+          <Stop offset={0.5} stopColor={colors.backgroundMiddle} />
+          <Stop offset={1} stopColor={colors.backgroundBottom} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+export default memo(GradientBackground);

@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import BottomSheet from '../BottomSheet';
+
+export default function QuickLogSheet(): ReactElement {
+  return <BottomSheet title="" />;
+}

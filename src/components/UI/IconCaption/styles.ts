@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
+  text: {flexShrink: 1},
+});

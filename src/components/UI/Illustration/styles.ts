@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+
+export const styles = StyleSheet.create({
+  box: {overflow: 'hidden', pointerEvents: 'none'},
+  art: {position: 'absolute'},
+});

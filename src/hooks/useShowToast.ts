@@ -1,0 +1,26 @@
+import {useCallback} from 'react';
+import {useToast} from 'react-native-toast-notifications';
+
+export type ToastContent = {
+  message: string;
+  tone?: 'success' | 'info' | 'danger';
+  action?: {label: string; onPress: () => void};
+};
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+
+/** Returns a function that replaces the visible toast. */
+export function useShowToast(): (content: ToastContent) => void {
+  const toast = useToast();
+  return useCallback(
+    content => {
+      toast.hideAll();
+      toast.show(content.message, {
+        data: content,
+        duration: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+      });
+    },
+    [toast],
+  );
+}

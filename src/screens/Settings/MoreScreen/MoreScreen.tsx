@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import Screen from '../../../components/Layout/Screen';
+
+export default function MoreScreen(): ReactElement {
+  return <Screen />;
+}
