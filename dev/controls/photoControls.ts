@@ -1,0 +1,3 @@
+import type {Control} from './createControl';
+
+export const photoControls: Control[] = [];

@@ -1,0 +1,6 @@
+import type {Files} from '../../src/services/files/types';
+import type {Photos} from '../../src/services/photos/types';
+
+export function createBrowserPhotos(_files: Files): Photos {
+  return {};
+}

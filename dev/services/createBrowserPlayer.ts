@@ -1,0 +1,5 @@
+import type {Player} from '../../src/services/player/types';
+
+export function createBrowserPlayer(): Player {
+  return {};
+}

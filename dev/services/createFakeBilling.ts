@@ -1,0 +1,5 @@
+import type {Billing} from '../../src/services/billing/types';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,45 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page, test} from '@playwright/test';
+import path from 'node:path';
+import {projectRoot} from './baseConfig';
+
+/** Resolves when no element has moved or faded for several frames. Endless animations end the wait after 2 s. */
+async function waitForTransitions(page: Page) {
+  await page.evaluate(
+    () =>
+      new Promise<void>(resolve => {
+        let idleTimeout = setTimeout(resolve, 250);
+        new MutationObserver(() => {
+          clearTimeout(idleTimeout);
+          idleTimeout = setTimeout(resolve, 250);
+        }).observe(document.body, {subtree: true, attributeFilter: ['style']});
+        setTimeout(resolve, 2000);
+      }),
+  );
+}
+
+async function expectNoSeriousViolations(page: Page) {
+  // axe cannot compute contrast over the SVG gradient; the theme's unit test does.
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .exclude('.control-panel')
+    .disableRules('color-contrast')
+    .analyze();
+  const findings = violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
+  expect.soft(findings).toEqual([]);
+}
+
+/** Saves `build/screenshots/<project>/<name>.png`. At phone size it also runs axe. */
+export async function captureScreenshot(page: Page, name: string) {
+  const projectName = test.info().project.name;
+  await waitForTransitions(page);
+  await page.screenshot({
+    path: path.join(projectRoot, 'build/screenshots', projectName, `${name}.png`),
+    style: '.control-panel {display: none}',
+  });
+  if (projectName === 'phone') {
+    await expectNoSeriousViolations(page);
+  }
+}

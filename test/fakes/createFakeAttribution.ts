@@ -1,0 +1,5 @@
+import type {Attribution} from '../../src/services/attribution/types';
+
+export function createFakeAttribution(): Attribution {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type {FilePicker} from '../../src/services/filePicker/types';
+import type {Files} from '../../src/services/files/types';
+
+export function createFakeFilePicker(_files: Files): FilePicker {
+  return {};
+}

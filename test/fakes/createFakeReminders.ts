@@ -1,0 +1,5 @@
+import type {Reminders} from '../../src/services/reminders/types';
+
+export function createFakeReminders(): Reminders {
+  return {};
+}
