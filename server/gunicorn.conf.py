@@ -1,0 +1,22 @@
+import gc
+import os
+from importlib import import_module
+
+from assistant.language_model import get_language_model
+
+wsgi_app = "config.wsgi"
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
+# A question occupies one thread, and no database connection, while the language model answers.
+# Connections are not balanced between workers, so each worker has threads for a whole burst.
+worker_class = "gthread"
+threads = 128
+# An access log would record client addresses.
+accesslog = None
+
+
+def post_worker_init(worker: object) -> None:
+    """Loads the views and the language model client before the worker accepts a request."""
+    import_module("config.urls")
+    get_language_model()
+    # Excludes the loaded modules from garbage collection, which would pause every thread.
+    gc.freeze()
