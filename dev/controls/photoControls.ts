@@ -1,3 +1,10 @@
-import type {Control} from './createControl';
+import {type Control, createControl} from './createControl';
 
-export const photoControls: Control[] = [];
+export const photoPicker = createControl('photoPicker', 'Photo picker', [
+  'file dialog',
+  'permission denied',
+  'no camera',
+  'failure',
+]);
+
+export const photoControls: Control[] = [photoPicker];
