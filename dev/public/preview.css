@@ -63,3 +63,6 @@ body {
     20px Figtree-Medium,
     sans-serif;
 }
+textarea {
+  field-sizing: content;
+}

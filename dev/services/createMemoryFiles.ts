@@ -32,6 +32,5 @@ export function createMemoryFiles(): MemoryFiles {
         }
       }
     },
-    async excludeDatabaseFromCloudBackup() {},
   };
 }

@@ -5,13 +5,8 @@ import type {StartListening} from '../types';
 export function startStorageListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appLaunched,
-    // A killed process leaves its clip or export behind. A failure is retried at the next launch.
-    effect: async (_action, {extra: {files}}) => {
-      await Promise.allSettled([
-        files.deleteTemporaryFiles(),
-        files.excludeDatabaseFromCloudBackup(),
-      ]);
-    },
+    // A killed process leaves its clip or export behind.
+    effect: (_action, {extra: {files}}) => files.deleteTemporaryFiles(),
   });
 
   startListening({

@@ -1,14 +1,12 @@
 import {
   CachesDirectoryPath,
   exists,
-  LibraryDirectoryPath,
   mkdir,
   readFile,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'base64-js';
-import {Platform} from 'react-native';
 import type {Files} from './types';
 
 async function deleteFile(path: string): Promise<void> {
@@ -32,13 +30,5 @@ export function createFiles(): Files {
     writeText: (path, text) => writeFile(path, text, 'utf8'),
     deleteFile,
     deleteTemporaryFiles: () => deleteFile(temporaryDirectory),
-    async excludeDatabaseFromCloudBackup() {
-      // On Android the manifest disables backup.
-      if (Platform.OS === 'ios') {
-        await mkdir(`${LibraryDirectoryPath}/Application Support`, {
-          NSURLIsExcludedFromBackupKey: true,
-        });
-      }
-    },
   };
 }

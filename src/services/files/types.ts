@@ -9,5 +9,4 @@ export interface Files {
   /** Also resolves when the file does not exist. */
   deleteFile(path: string): Promise<void>;
   deleteTemporaryFiles(): Promise<void>;
-  excludeDatabaseFromCloudBackup(): Promise<void>;
 }
