@@ -12,7 +12,16 @@ const baseEntrySchema = z.object({
   updatedAt: instantSchema,
 });
 
-const sideSchema = z.enum(['left', 'right', 'both']);
+export const BREAST_SIDES = ['left', 'right'] as const;
+const breastSideSchema = z.enum(BREAST_SIDES);
+export type BreastSide = z.infer<typeof breastSideSchema>;
+
+export const SIDES = [...BREAST_SIDES, 'both'] as const;
+const sideSchema = z.enum(SIDES);
+export type Side = z.infer<typeof sideSchema>;
+
+export const DIAPER_KINDS = ['wet', 'dirty', 'mixed', 'dry'] as const;
+export type DiaperKind = (typeof DIAPER_KINDS)[number];
 
 export const entrySchema = z.discriminatedUnion('type', [
   baseEntrySchema.extend({type: z.literal('sleep')}),
@@ -23,10 +32,12 @@ export const entrySchema = z.discriminatedUnion('type', [
     amountMl: z.number().nullable(),
     leftDurationSeconds: z.number().nullable(),
     rightDurationSeconds: z.number().nullable(),
+    /** The side on which a timed feed ended. */
+    lastSide: breastSideSchema.optional(),
   }),
   baseEntrySchema.extend({
     type: z.literal('diaper'),
-    kind: z.enum(['wet', 'dirty', 'mixed', 'dry']),
+    kind: z.enum(DIAPER_KINDS),
   }),
   baseEntrySchema.extend({
     type: z.literal('solids'),
@@ -68,6 +79,11 @@ export type MedicineEntry = EntryOfType<'medicine'>;
 export type PumpingEntry = EntryOfType<'pumping'>;
 export type CryEntry = EntryOfType<'cry'>;
 
+/** An entry without the fields that saving assigns. */
+export type EntryDraft<Type extends EntryType = EntryType> = Type extends EntryType
+  ? Omit<EntryOfType<Type>, 'id' | 'babyId' | 'updatedAt'>
+  : never;
+
 /** The UTC month of an entry's `startAt`, `yyyy-MM`. */
 export type MonthKey = string;
 
@@ -79,8 +95,10 @@ export const feedTimerSchema = z.object({
   babyId: z.string(),
   startAt: instantSchema,
   /** Null while paused. */
-  activeSide: z.enum(['left', 'right']).nullable(),
+  activeSide: breastSideSchema.nullable(),
   activeSideStartAt: instantSchema.nullable(),
+  /** The latest `activeSide`, which a pause does not clear. */
+  lastSide: breastSideSchema.optional(),
   /** The durations exclude the time since `activeSideStartAt`. */
   leftDurationSeconds: z.number(),
   rightDurationSeconds: z.number(),

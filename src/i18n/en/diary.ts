@@ -1,1 +1,35 @@
-export default {} as const;
+export default {
+  types: {
+    sleep: 'Sleep',
+    feed: 'Feed',
+    diaper: 'Diaper',
+    solids: 'Solids',
+    temperature: 'Temperature',
+    weight: 'Weight',
+    medicine: 'Medicine',
+    pumping: 'Pumping',
+    cry: 'Cry check',
+  },
+  diaperKinds: {wet: 'Wet', dirty: 'Dirty', mixed: 'Mixed', dry: 'Dry'},
+  sides: {left: 'Left', right: 'Right', both: 'Both'},
+  units: {ml: 'ml', oz: 'oz', g: 'g', kg: 'kg', lb: 'lb', celsius: '°C', fahrenheit: '°F'},
+  toasts: {
+    sleepStarted: 'Sleep timer started',
+    sleepStopped: 'Sleep saved',
+    feedStarted: 'Feed timer started',
+    feedStopped: 'Feed saved',
+    bottleLogged: '{{amount}} bottle logged',
+    diaperLogged: '{{kind}} diaper logged',
+  },
+  temperatureAdvice: {
+    feverRange: 'Fever range — consider calling your doctor',
+    lastingFever: 'Call if it lasts more than 24 hours.',
+    feverUpToSixMonths: 'Call your doctor today.',
+    feverUnderThreeMonths: 'Get medical help now. Under 3 months old, {{fever}} or more is urgent.',
+    highFeverUpToSixMonths:
+      'Call your doctor now. From 3 to 6 months old, {{high}} or more is urgent.',
+    veryHighFever: 'Call your doctor now. At any age, {{veryHigh}} or more is urgent.',
+    low: 'Low temperature — check again within 10 minutes',
+    stillLow: 'If it is still below {{low}}, get medical advice right away.',
+  },
+} as const;

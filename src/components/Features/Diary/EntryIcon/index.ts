@@ -1,0 +1,2 @@
+export {default} from './EntryIcon';
+export {entryIcons} from './entryIcons';
