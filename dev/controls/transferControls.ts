@@ -1,3 +1,9 @@
-import type {Control} from './createControl';
+import {type Control, createControl} from './createControl';
 
-export const transferControls: Control[] = [];
+export const shareSheet = createControl('shareSheet', 'Share sheet', [
+  'download',
+  'dismissed',
+  'failure',
+]);
+
+export const transferControls: Control[] = [shareSheet];

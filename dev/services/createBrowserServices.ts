@@ -22,14 +22,14 @@ export function createBrowserServices(): Services {
     billing: createBrowserBilling(),
     datePicker: createBrowserDatePicker(),
     device: createBrowserDevice(),
-    filePicker: createBrowserFilePicker(files),
+    filePicker: createBrowserFilePicker(),
     files,
     permissions: createBrowserPermissions(),
     photos: createBrowserPhotos(files),
     player: createBrowserPlayer(),
     recorder: createBrowserRecorder(files),
     reminders: createBrowserReminders(),
-    sharing: createBrowserSharing(files),
+    sharing: createBrowserSharing(),
     storage: createBrowserStorage(),
   };
 }

@@ -22,14 +22,14 @@ export function createFakeServices() {
     billing: createFakeBilling(),
     datePicker: createFakeDatePicker(),
     device: createFakeDevice(),
-    filePicker: createFakeFilePicker(files),
+    filePicker: createFakeFilePicker(),
     files,
     permissions: createFakePermissions(),
     photos: createFakePhotos(files),
     player: createFakePlayer(),
     recorder: createFakeRecorder(files),
     reminders: createFakeReminders(),
-    sharing: createFakeSharing(files),
+    sharing: createFakeSharing(),
     storage: createFakeStorage(),
   } satisfies Services;
 }
