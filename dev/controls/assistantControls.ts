@@ -1,3 +1,13 @@
-import type {Control} from './createControl';
+import {type Control, createControl} from './createControl';
 
-export const assistantControls: Control[] = [];
+export const assistantFaultControl = createControl('assistantFault', 'Assistant fault', [
+  'none',
+  'offline',
+  'timeout',
+  'throttled',
+  'dailyCapReached',
+  'refused',
+  'unavailable',
+]);
+
+export const assistantControls: Control[] = [assistantFaultControl];

@@ -1,5 +1,5 @@
 import type {Attribution} from '../../src/services/attribution/types';
 
-export function createFakeAttribution(): Attribution {
-  return {};
+export function createFakeAttribution() {
+  return {start: jest.fn(async () => {})} satisfies Attribution;
 }

@@ -1,0 +1,10 @@
+import type {AssistantErrorCode} from './types';
+
+export class AssistantError extends Error {
+  readonly code: AssistantErrorCode;
+
+  constructor(code: AssistantErrorCode, options?: ErrorOptions) {
+    super(`Assistant request failed with code ${code}`, options);
+    this.code = code;
+  }
+}
