@@ -6,8 +6,8 @@ export const MAX_QUESTION_LENGTH = 2000;
 /** Parts of names such as "Baby Smith" or "Twin A" that identify nobody. */
 const GENERIC_NAME_PART = /^([a-z]|baby|boy|girl|twin|little|one|the|my|our)$/i;
 
-/** Only cased letters continue a word, because scripts such as Chinese put no space after a name. */
-const WORD_CHARACTER = '[\\p{Ll}\\p{Lu}]';
+/** Cased letters and accents only, because scripts such as Chinese put no space around a name. */
+const WORD_CHARACTER = '[\\p{Ll}\\p{Lu}\\u0300-\\u036f]';
 
 /** Returns a pattern that matches decomposed `namePart` with or without accents and apostrophes. */
 function buildPartPattern(namePart: string): string {
@@ -23,7 +23,7 @@ function splitName(name: string): string[] {
 }
 
 function replaceNames(text: string, names: string[]): string {
-  const nameParts = names.flatMap(splitName);
+  const nameParts = [...new Set(names.flatMap(splitName))];
   if (nameParts.length === 0) {
     return text;
   }

@@ -19,9 +19,4 @@ export type AssistantReply = components['schemas']['AssistantReply'];
 export type DiaryContext = Omit<AssistantRequest, 'question'>;
 
 export type AssistantErrorCode =
-  | 'offline'
-  | 'timeout'
-  | 'throttled'
-  | 'dailyCapReached'
-  | 'refused'
-  | 'unavailable';
+  'offline' | 'timeout' | 'throttled' | 'dailyCapReached' | 'refused' | 'unavailable';

@@ -10,7 +10,8 @@ function isInstallReportDue({settings}: RootState): boolean {
 export function startAttributionListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
-      isInstallReportDue(state) && (appLaunched.match(action) || !isInstallReportDue(previousState)),
+      isInstallReportDue(state) &&
+      (appLaunched.match(action) || !isInstallReportDue(previousState)),
     effect: async (_action, {dispatch, extra: {attribution}, unsubscribe}) => {
       // One attempt per launch, so that two reports never overlap.
       unsubscribe();

@@ -5,7 +5,11 @@ import {appLaunched, babyRemoved} from '../actions';
 
 const initialState: ChatMessage[] = [];
 
-function setStatus(messages: ChatMessage[], id: string, status: ChatMessage['status']): ChatMessage[] {
+function setStatus(
+  messages: ChatMessage[],
+  id: string,
+  status: ChatMessage['status'],
+): ChatMessage[] {
   return messages.map(message => (message.id === id ? {...message, status} : message));
 }
 

@@ -1,6 +1,8 @@
 import type {components} from '../../constants/apiSchema';
 import {apiClient} from '../api/apiClient';
 
-export async function postInstallReport(report: components['schemas']['InstallReport']): Promise<void> {
+export async function postInstallReport(
+  report: components['schemas']['InstallReport'],
+): Promise<void> {
   await apiClient.post('/attribution', report);
 }

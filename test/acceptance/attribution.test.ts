@@ -1,0 +1,62 @@
+import {allDataDeleted} from '../../src/redux/actions';
+import {saveTrackingChoice} from '../../src/redux/thunks/settingsThunks';
+import {createTestStore, launchStore} from '../createTestStore';
+import {createFakeServices} from '../fakes/createFakeServices';
+
+const unasked = {settings: {trackingConsent: 'unasked'}} as const;
+const granted = {settings: {trackingConsent: 'granted'}} as const;
+
+beforeEach(() => jest.useFakeTimers());
+
+test('makes no call before the tracking question is answered', async () => {
+  const {services} = await createTestStore({state: unasked});
+
+  expect(services.attribution.start).not.toHaveBeenCalled();
+});
+
+test('makes no call after a denial, at the next launch either', async () => {
+  const {store, services} = await createTestStore({state: unasked});
+
+  await store.dispatch(saveTrackingChoice(false));
+  await launchStore(services);
+
+  expect(services.attribution.start).not.toHaveBeenCalled();
+});
+
+test('starts when consent is given', async () => {
+  const {store, services} = await createTestStore({state: unasked});
+
+  await store.dispatch(saveTrackingChoice(true));
+
+  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+});
+
+test('does not report again at the next launch', async () => {
+  const {services} = await createTestStore({state: granted});
+  await jest.advanceTimersByTimeAsync(100);
+
+  await launchStore(services);
+
+  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+});
+
+test('does not report again after all data is deleted', async () => {
+  const {store, services} = await createTestStore({state: granted});
+  store.dispatch(allDataDeleted());
+  await jest.advanceTimersByTimeAsync(100);
+
+  await launchStore(services);
+
+  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+});
+
+test('retries a failed report at the next launch', async () => {
+  const services = createFakeServices();
+  services.attribution.start.mockRejectedValueOnce(new Error('Network Error'));
+  await createTestStore({services, state: granted});
+  await jest.advanceTimersByTimeAsync(100);
+
+  await launchStore(services);
+
+  expect(services.attribution.start).toHaveBeenCalledTimes(2);
+});
