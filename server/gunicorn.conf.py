@@ -2,6 +2,8 @@ import gc
 import os
 from importlib import import_module
 
+from django.db import connection
+
 from assistant.language_model import get_language_model
 
 wsgi_app = "config.wsgi"
@@ -15,8 +17,9 @@ accesslog = None
 
 
 def post_worker_init(worker: object) -> None:
-    """Loads the views and the language model client before the worker accepts a request."""
+    """Prepares the views, the model client and the database pool before the first request."""
     import_module("config.urls")
     get_language_model()
+    connection.pool.open()
     # Excludes the loaded modules from garbage collection, which would pause every thread.
     gc.freeze()

@@ -45,13 +45,11 @@ class OpenAICompatibleLanguageModel:
         token_limit: int,
         token_limit_parameter: str,
     ) -> None:
-        client = openai.OpenAI(
+        self._client = openai.OpenAI(
             base_url=base_url, api_key=api_key, timeout=timeout_seconds, max_retries=0
         )
-        self._completions = client.chat.completions
-        self._model = model
         self._timeout_seconds = timeout_seconds
-        self._token_limit_body = {token_limit_parameter: token_limit}
+        self._model_parameters = {"model": model, token_limit_parameter: token_limit}
 
     def generate_reply(self, prompt: Prompt) -> str:
         # The client's timeout restarts with every received chunk, so a server that sends
@@ -70,13 +68,15 @@ class OpenAICompatibleLanguageModel:
         return extract_reply_text(completion)
 
     def _request_completion(self, prompt: Prompt) -> ChatCompletion:
-        return self._completions.create(
-            model=self._model,
-            messages=[
-                {"role": "system", "content": prompt.instructions},
-                {"role": "user", "content": prompt.question},
-            ],
-            extra_body=self._token_limit_body,
+        messages = [
+            {"role": "system", "content": prompt.instructions},
+            {"role": "user", "content": prompt.question},
+        ]
+        # chat.completions.create() would also walk the type hints of every request parameter.
+        return self._client.post(
+            "/chat/completions",
+            body={**self._model_parameters, "messages": messages},
+            cast_to=ChatCompletion,
         )
 
 

@@ -21,7 +21,7 @@ def get_required_variable(name: str) -> str:
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
-    pool = {"min_size": 2, "max_size": 4, "timeout": DATABASE_TIMEOUT_SECONDS}
+    pool = {"min_size": 4, "max_size": 4, "timeout": DATABASE_TIMEOUT_SECONDS}
     return {
         **database,
         "CONN_HEALTH_CHECKS": True,
