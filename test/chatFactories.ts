@@ -1,6 +1,8 @@
 import type {ChatMessage} from '../src/domain/assistant/types';
 import {BABY_ID, toInstant} from './factories';
 
+export const CONSENT_SETTINGS = {assistantConsentAt: '2027-01-10T09:00:00.000Z'};
+
 let messageCount = 0;
 
 /** Accepts a local time for `createdAt`. */
