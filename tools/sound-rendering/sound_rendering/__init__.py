@@ -1,0 +1,1 @@
+"""Renders and checks the sleep sounds under src/assets/audio."""
