@@ -1,0 +1,39 @@
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {max} from 'date-fns/max';
+import {subDays} from 'date-fns/subDays';
+import {findLatestEntry, isEntryOfType, listEntriesInRange} from '../diary/entryQueries';
+import {findRunningSleep, isOverlongSleep} from '../diary/runningSleep';
+import type {SleepEntry} from '../diary/types';
+import {getSleepGuideline} from './guideline';
+import type {DiarySnapshot} from './types';
+
+export type SleepStatus =
+  | {kind: 'asleep' | 'needsEndTime'; entry: SleepEntry}
+  | {kind: 'awake' | 'stale'; wakeTime: Date}
+  | {kind: 'unlogged'};
+
+/** This long after the nap window closed, an unlogged sleep is likelier than a baby still awake. */
+const MAX_OVERDUE_MINUTES = 240;
+
+export function getSleepStatus({baby, entriesByMonth, now}: DiarySnapshot): SleepStatus {
+  const entry = findRunningSleep(entriesByMonth, baby.id);
+  if (entry) {
+    return {kind: isOverlongSleep(entry, now) ? 'needsEndTime' : 'asleep', entry};
+  }
+
+  const latestSleep = findLatestEntry(entriesByMonth, baby.id, 'sleep');
+  // Sleeps can overlap, so the one that started last may not be the one that ended last.
+  const recentSleeps = listEntriesInRange(entriesByMonth, baby.id, subDays(now, 1), now).filter(
+    recentEntry => isEntryOfType(recentEntry, 'sleep'),
+  );
+  const wakeInstants = [baby.lastWakeAt, latestSleep?.endAt ?? null]
+    .concat(recentSleeps.map(sleep => sleep.endAt))
+    .filter(instant => instant !== null);
+  if (wakeInstants.length === 0) {
+    return {kind: 'unlogged'};
+  }
+
+  const wakeTime = max(wakeInstants);
+  const maxAwakeMinutes = getSleepGuideline(baby, now).wakeMaxMin + MAX_OVERDUE_MINUTES;
+  return {kind: differenceInMinutes(now, wakeTime) > maxAwakeMinutes ? 'stale' : 'awake', wakeTime};
+}
