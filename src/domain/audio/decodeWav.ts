@@ -13,16 +13,13 @@ type ParsedWav = WaveFile & {
   data: {samples: Uint8Array};
 };
 
-/** Returns a file whose samples are little-endian 16-bit integers or 32-bit floats. */
+/** Returns a file whose samples are 16-bit integers or 32-bit floats. */
 function parseWav(wavBytes: Uint8Array): ParsedWav {
   try {
     const wav = new WaveFile(wavBytes) as ParsedWav;
     // wavefile ignores the subformat of WAVE_FORMAT_EXTENSIBLE, and would read floats as integers.
     if (wav.bitDepth === '32' && wav.fmt.subformat[0] === IEEE_FLOAT_FORMAT) {
       wav.bitDepth = '32f';
-    }
-    if (wav.container === 'RIFX') {
-      wav.toRIFF();
     }
     if (wav.bitDepth !== '16' && wav.bitDepth !== '32f') {
       wav.toBitDepth('32f');
@@ -35,8 +32,11 @@ function parseWav(wavBytes: Uint8Array): ParsedWav {
 
 /** Decodes a WAV file and averages its channels. Throws `InvalidClipError` for a corrupt file. */
 export function decodeWav(wavBytes: Uint8Array): AudioClip {
-  const {fmt, data, bitDepth} = parseWav(wavBytes);
+  const {fmt, data, bitDepth, container} = parseWav(wavBytes);
   const {numChannels: channelCount, sampleRate} = fmt;
+  if (container === 'RIFX') {
+    throw new InvalidClipError('corrupt', 'Unsupported WAV format: big-endian container RIFX');
+  }
   if (channelCount < 1 || sampleRate < MIN_SAMPLE_RATE || sampleRate > MAX_SAMPLE_RATE) {
     throw new InvalidClipError(
       'corrupt',

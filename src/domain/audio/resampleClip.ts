@@ -1,5 +1,6 @@
 import {sum} from 'd3-array';
 import type {AudioClip} from './types';
+import {BLOCK_SIZE, splitIntoBlocks} from './weightBlocks';
 
 /** Zero crossings of the sinc on each side of its centre. */
 const ZERO_CROSSING_COUNT = 6;
@@ -25,9 +26,9 @@ export function resampleClip(clip: AudioClip, sampleRate: number): AudioClip {
   const step = clip.sampleRate / sampleRate;
   const zeroSpacing = Math.max(step, 1);
   const radius = Math.ceil(ZERO_CROSSING_COUNT * zeroSpacing);
-  const tapCount = 2 * radius;
+  const tapCount = Math.ceil((2 * radius) / BLOCK_SIZE) * BLOCK_SIZE;
   const filters = Array.from({length: Number.isInteger(step) ? 1 : PHASE_COUNT + 1}, (_, phase) =>
-    createLowPassFilter(tapCount, radius - 1 + phase / PHASE_COUNT, zeroSpacing),
+    splitIntoBlocks(createLowPassFilter(tapCount, radius - 1 + phase / PHASE_COUNT, zeroSpacing)),
   );
   const padded = new Float32Array(clip.samples.length + tapCount);
   padded.set(clip.samples, radius - 1);
@@ -37,10 +38,20 @@ export function resampleClip(clip: AudioClip, sampleRate: number): AudioClip {
   for (let index = 0; index < sampleCount; index++) {
     const position = index * step;
     const start = Math.floor(position);
-    const taps = filters[Math.round((position - start) * PHASE_COUNT)];
+    const blocks = filters[Math.round((position - start) * PHASE_COUNT)];
     let total = 0;
-    for (let tap = 0; tap < tapCount; tap++) {
-      total += padded[start + tap] * taps[tap];
+    for (let block = 0; block < blocks.length; block++) {
+      const {w0, w1, w2, w3, w4, w5, w6, w7} = blocks[block];
+      const offset = start + block * BLOCK_SIZE;
+      total +=
+        w0 * padded[offset] +
+        w1 * padded[offset + 1] +
+        w2 * padded[offset + 2] +
+        w3 * padded[offset + 3] +
+        w4 * padded[offset + 4] +
+        w5 * padded[offset + 5] +
+        w6 * padded[offset + 6] +
+        w7 * padded[offset + 7];
     }
     samples[index] = total;
   }

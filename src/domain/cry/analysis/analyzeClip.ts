@@ -3,7 +3,6 @@ import {decodeWav} from '../../audio/decodeWav';
 import {InvalidClipError} from '../../audio/InvalidClipError';
 import {computeRmsDb} from '../../audio/levels';
 import {resampleClip} from '../../audio/resampleClip';
-import type {AudioClip} from '../../audio/types';
 import type {ClipAnalysis} from '../types';
 import {ANALYSIS_SAMPLE_RATE, MEL_OPTIONS, MIN_CRY_RATIO} from './constants';
 import {detectCryFrames} from './detectCryFrames';
@@ -14,8 +13,12 @@ import {measureRhythm} from './measureRhythm';
 const MIN_DURATION_SECONDS = 1;
 const MAX_DURATION_SECONDS = 60;
 
-/** `analyzeClip` for audio that is already decoded. */
-export function analyzeSamples(recording: AudioClip): ClipAnalysis {
+/**
+ * Finds the crying in a WAV recording and measures it.
+ * Throws `InvalidClipError` when the file is corrupt, shorter than 1 s or longer than 60 s.
+ */
+export function analyzeClip(wavBytes: Uint8Array): ClipAnalysis {
+  const recording = decodeWav(wavBytes);
   const durationSeconds = recording.samples.length / recording.sampleRate;
   if (durationSeconds < MIN_DURATION_SECONDS || durationSeconds > MAX_DURATION_SECONDS) {
     throw new InvalidClipError(
@@ -38,12 +41,4 @@ export function analyzeSamples(recording: AudioClip): ClipAnalysis {
       ...measureRhythm(bouts, durationSeconds),
     },
   };
-}
-
-/**
- * Finds the crying in a WAV recording and measures it.
- * Throws `InvalidClipError` when the file is corrupt, shorter than 1 s or longer than 60 s.
- */
-export function analyzeClip(wavBytes: Uint8Array): ClipAnalysis {
-  return analyzeSamples(decodeWav(wavBytes));
 }

@@ -1,3 +1,5 @@
+import {BLOCK_SIZE, type WeightBlock} from '../../audio/weightBlocks';
+
 /** Activations in the order frame, band, channel. */
 export type FeatureMap = {
   values: Float32Array;
@@ -12,17 +14,14 @@ export type Layer = {
   timeAxis: Axis;
   bandAxis: Axis;
   isResidual: boolean;
-  /** One per output channel; the count is a multiple of `BLOCK_SIZE`. */
-  biases: number[];
+  /** One per output channel. */
+  biases: WeightBlock[];
   /** In the order kernel frame, kernel band, input channel, output channel. */
-  weights: number[];
+  weights: WeightBlock[];
 };
 
-/** The non-zero inputs under the kernel, each with the index of its first weight. */
-type Patch = {values: number[]; weightIndices: number[]; length: number};
-
-/** Output channels summed together, so that each input is read once for all of them. */
-const BLOCK_SIZE = 8;
+/** The non-zero inputs under the kernel, each with the index of its first weight block. */
+type Patch = {values: number[]; blockIndices: number[]; length: number};
 
 function computeOutputSize(
   inputSize: number,
@@ -41,8 +40,8 @@ function gatherPatch(
 ): void {
   const {values: inputValues, frameCount, bandCount, channelCount} = input;
   const {timeAxis, bandAxis} = layer;
-  const {values, weightIndices} = patch;
-  const outputChannelCount = layer.biases.length;
+  const {values, blockIndices} = patch;
+  const blockCount = layer.biases.length;
   let length = 0;
   for (let timeTap = 0; timeTap < timeAxis.kernelSize; timeTap++) {
     const inputFrame = frame * timeAxis.stride + timeTap * timeAxis.dilation - timeAxis.padding;
@@ -57,7 +56,7 @@ function gatherPatch(
         const value = inputValues[inputStart + channel];
         if (value !== 0) {
           values[length] = value;
-          weightIndices[length] = (kernelStart + channel) * outputChannelCount;
+          blockIndices[length] = (kernelStart + channel) * blockCount;
           length++;
         }
       }
@@ -66,60 +65,73 @@ function gatherPatch(
   patch.length = length;
 }
 
-/** Writes the weighted sum of `patch` for each output channel to `sums`. */
+/** Writes the output channels of one position to `output`, from `outputStart`. */
 function multiplyPatch(
-  {values, weightIndices, length}: Patch,
-  weights: number[],
-  sums: number[],
+  patch: Patch,
+  layer: Layer,
+  output: Float32Array,
+  outputStart: number,
 ): void {
-  for (let channel = 0; channel < sums.length; channel += BLOCK_SIZE) {
-    let [sum0, sum1, sum2, sum3, sum4, sum5, sum6, sum7] = [0, 0, 0, 0, 0, 0, 0, 0];
+  const {values, blockIndices, length} = patch;
+  const {weights, biases} = layer;
+  for (let block = 0; block < biases.length; block++) {
+    let {
+      w0: sum0,
+      w1: sum1,
+      w2: sum2,
+      w3: sum3,
+      w4: sum4,
+      w5: sum5,
+      w6: sum6,
+      w7: sum7,
+    } = biases[block];
     for (let index = 0; index < length; index++) {
       const value = values[index];
-      const start = weightIndices[index] + channel;
-      sum0 += value * weights[start];
-      sum1 += value * weights[start + 1];
-      sum2 += value * weights[start + 2];
-      sum3 += value * weights[start + 3];
-      sum4 += value * weights[start + 4];
-      sum5 += value * weights[start + 5];
-      sum6 += value * weights[start + 6];
-      sum7 += value * weights[start + 7];
+      const {w0, w1, w2, w3, w4, w5, w6, w7} = weights[blockIndices[index] + block];
+      sum0 += value * w0;
+      sum1 += value * w1;
+      sum2 += value * w2;
+      sum3 += value * w3;
+      sum4 += value * w4;
+      sum5 += value * w5;
+      sum6 += value * w6;
+      sum7 += value * w7;
     }
-    sums[channel] = sum0;
-    sums[channel + 1] = sum1;
-    sums[channel + 2] = sum2;
-    sums[channel + 3] = sum3;
-    sums[channel + 4] = sum4;
-    sums[channel + 5] = sum5;
-    sums[channel + 6] = sum6;
-    sums[channel + 7] = sum7;
+    const start = outputStart + block * BLOCK_SIZE;
+    output[start] = sum0;
+    output[start + 1] = sum1;
+    output[start + 2] = sum2;
+    output[start + 3] = sum3;
+    output[start + 4] = sum4;
+    output[start + 5] = sum5;
+    output[start + 6] = sum6;
+    output[start + 7] = sum7;
   }
+}
+
+function convolveFeatureMap(input: FeatureMap, layer: Layer): FeatureMap {
+  const frameCount = computeOutputSize(input.frameCount, layer.timeAxis);
+  const bandCount = computeOutputSize(input.bandCount, layer.bandAxis);
+  const channelCount = layer.biases.length * BLOCK_SIZE;
+  const values = new Float32Array(frameCount * bandCount * channelCount);
+  const patch: Patch = {values: [], blockIndices: [], length: 0};
+  for (let frame = 0; frame < frameCount; frame++) {
+    for (let band = 0; band < bandCount; band++) {
+      gatherPatch(input, layer, frame, band, patch);
+      multiplyPatch(patch, layer, values, (frame * bandCount + band) * channelCount);
+    }
+  }
+  return {values, frameCount, bandCount, channelCount};
 }
 
 /** A zero-padded 2-D convolution, an optional residual connection, and ReLU. */
 export function applyLayer(input: FeatureMap, layer: Layer): FeatureMap {
-  const {biases, weights, isResidual} = layer;
-  const frameCount = computeOutputSize(input.frameCount, layer.timeAxis);
-  const bandCount = computeOutputSize(input.bandCount, layer.bandAxis);
-  const channelCount = biases.length;
-  const values = new Float32Array(frameCount * bandCount * channelCount);
-  const patch: Patch = {values: [], weightIndices: [], length: 0};
-  const sums = new Array<number>(channelCount).fill(0);
-
-  for (let frame = 0; frame < frameCount; frame++) {
-    for (let band = 0; band < bandCount; band++) {
-      gatherPatch(input, layer, frame, band, patch);
-      multiplyPatch(patch, weights, sums);
-      const start = (frame * bandCount + band) * channelCount;
-      for (let channel = 0; channel < channelCount; channel++) {
-        const residual = isResidual ? input.values[start + channel] : 0;
-        const activation = sums[channel] + biases[channel] + residual;
-        if (activation > 0) {
-          values[start + channel] = activation;
-        }
-      }
-    }
+  const output = convolveFeatureMap(input, layer);
+  const {values} = output;
+  const valueCount = values.length;
+  for (let index = 0; index < valueCount; index++) {
+    const activation = layer.isResidual ? values[index] + input.values[index] : values[index];
+    values[index] = activation > 0 ? activation : 0;
   }
-  return {values, frameCount, bandCount, channelCount};
+  return output;
 }

@@ -1,12 +1,22 @@
 import {range, sum} from 'd3-array';
 import model from '../../../assets/models/cryDetector.json';
 import type {Spectrogram} from '../../audio/types';
-import {applyLayer, type FeatureMap} from './applyLayer';
+import {splitIntoBlocks} from '../../audio/weightBlocks';
+import {applyLayer, type FeatureMap, type Layer} from './applyLayer';
 
 /** Detail more than 40 dB below the clip's mean power is ignored. */
 const POWER_FLOOR = 1e-4;
 /** Spectrogram frames per network output. */
 const TIME_STRIDE = model.layers.reduce((stride, layer) => stride * layer.timeAxis.stride, 1);
+
+/** Built for each clip, in a few milliseconds, so that it adds nothing to the app's launch. */
+function loadLayers(): Layer[] {
+  return model.layers.map(layer => ({
+    ...layer,
+    biases: splitIntoBlocks(layer.biases),
+    weights: splitIntoBlocks(layer.weights),
+  }));
+}
 
 /** Log power relative to the clip's mean, which makes the detector independent of gain. */
 function computeNetworkInput({power, frameCount, bandCount}: Spectrogram): FeatureMap {
@@ -17,7 +27,7 @@ function computeNetworkInput({power, frameCount, bandCount}: Spectrogram): Featu
 
 /** The log-odds of crying, one per `TIME_STRIDE` spectrogram frames. */
 export function computeCryLogits(spectrogram: Spectrogram): number[] {
-  const {values, frameCount, channelCount} = model.layers.reduce(
+  const {values, frameCount, channelCount} = loadLayers().reduce(
     applyLayer,
     computeNetworkInput(spectrogram),
   );
