@@ -34,6 +34,10 @@ from tests.factories import build_request, build_request_with_summary
         "a high-pitched cry",
         "keeps pulling at his ear",
         "she's just not herself",
+        "her eye is gunky",
+        "his chest sucks in",
+        "she's got the runs",
+        "he's been crying all night",
         "How much Calpol can I give?",
     ],
 )
@@ -49,6 +53,8 @@ def test_ends_with_the_advice_when_the_question_mentions_a_symptom(language_mode
         "Are naps on track?",
         "How often to feed?",
         "When will she sleep through the night?",
+        "How much tummy time?",
+        "What does the diary say?",
         "Is 100 ml enough?",
         "Should I wake him from a long nap?",
         "Can we attempt solids at 38 weeks?",
@@ -61,8 +67,9 @@ def test_adds_no_advice_to_an_everyday_question(language_model, question):
     assert text == "Try an earlier bedtime."
 
 
-def test_ends_with_the_advice_when_the_reply_mentions_a_symptom(language_model):
-    language_model.reply = "Teething does not cause a _fever_."
+@pytest.mark.parametrize("reply", ["Teething does not cause a _fever_.", "Speak to a doctor."])
+def test_ends_with_the_advice_when_the_reply_mentions_a_symptom(language_model, reply):
+    language_model.reply = reply
 
     assert answer_question(build_request(), language_model).endswith(DOCTOR_ADVICE)
 

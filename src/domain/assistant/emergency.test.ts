@@ -16,6 +16,11 @@ test.each([
   'she swallowed a button battery',
   "I'm scared I might hurt my baby",
   'I shook him',
+  'his ribs suck in when he breathes',
+  'her face swelled up after peanut butter',
+  'he drank some bleach',
+  'I gave her too much calpol',
+  'I feel like I want to die',
 ])('detects an emergency in "%s"', text => {
   expect(mentionsEmergency(text)).toBe(true);
 });

@@ -29,7 +29,7 @@ export default {
     body: 'This could be urgent. Call your doctor now, or emergency services if you or your baby may be in danger.',
   },
   locked: {
-    title: 'An assistant that knows your week',
+    title: 'Answers that fit your week',
     body: "Ask about sleep, feeding or crying, and get answers that draw on {{name}}'s diary.",
     caption: 'Asking a question needs Premium',
     action: 'See Premium plans',

@@ -33,7 +33,7 @@ function SleepRow({hoursPerDay}: SleepRowProps): ReactElement {
         {hoursPerDay.map((hours, dayIndex) => (
           <View key={dayIndex} style={styles.day}>
             <Text variant="caption" weight="semiBold">
-              {hours ?? '–'}
+              {hours?.toFixed(1) ?? '–'}
             </Text>
           </View>
         ))}

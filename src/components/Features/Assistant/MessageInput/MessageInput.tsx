@@ -42,7 +42,7 @@ export default function MessageInput({
       <IconButton
         icon={ArrowUpIcon}
         label={t('assistant.input.send')}
-        variant="primary"
+        variant={canSend ? 'primary' : 'secondary'}
         isDisabled={!canSend}
         onPress={onSend}
       />
