@@ -171,9 +171,23 @@ describe('purchase', () => {
     expect(store.acknowledgePurchase).toHaveBeenCalledWith('paid');
   });
 
-  test('grants a plan that the account already owns', async () => {
-    store.purchase.mockResolvedValue({status: 'alreadyOwned', purchases: []});
+  test('buys no second plan beside an active one', async () => {
     store.getPurchases.mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.purchase('weekly')).toMatchObject({plan: 'yearly'});
+    expect(store.purchase).not.toHaveBeenCalled();
+  });
+
+  test('buys no second plan beside a pending one', async () => {
+    store.getPurchases.mockResolvedValue([buildPurchase({isPending: true})]);
+
+    await expect(billing.purchase('weekly')).rejects.toMatchObject({reason: 'pending'});
+    expect(store.purchase).not.toHaveBeenCalled();
+  });
+
+  test('grants an owned plan that the device cache was missing', async () => {
+    store.purchase.mockResolvedValue({status: 'alreadyOwned', purchases: []});
+    store.getPurchases.mockResolvedValueOnce([]).mockResolvedValue([buildPurchase()]);
 
     expect(await billing.purchase('yearly')).toMatchObject({premium: true, plan: 'yearly'});
   });

@@ -59,23 +59,34 @@ async function getEntitlement(): Promise<Entitlement> {
   return FREE_ENTITLEMENT;
 }
 
-async function purchase(planId: PlanId): Promise<Entitlement> {
-  const {productId, offerToken} = selectOffer(await queryOffers(), planId);
-  const result = await StoreBilling.purchase(productId, offerToken);
-  if (result.status === 'cancelled' || result.status === 'pending') {
-    throw new IncompletePurchaseError(result.status);
-  }
-
-  acknowledgePurchases(result.purchases);
-  const purchases = result.purchases.length > 0 ? result.purchases : await queryPurchases();
+/** Returns the entitlement that `purchases` grant, and throws when the only payment is pending. */
+function resolvePurchases(purchases: StorePurchase[]): Entitlement | null {
   const entitlement = findEntitlement(purchases);
-  if (entitlement) {
-    return entitlement;
-  }
-  if (purchases.some(({isPending}) => isPending)) {
+  if (!entitlement && purchases.some(({isPending}) => isPending)) {
     throw new IncompletePurchaseError('pending');
   }
-  throw new Error(`No purchase of ${productId} exists after status "${result.status}"`);
+  return entitlement;
+}
+
+async function purchase(planId: PlanId): Promise<Entitlement> {
+  // Google Play would bill a second plan beside one that is active or pending.
+  const existingEntitlement = resolvePurchases(await queryPurchases());
+  if (existingEntitlement) {
+    return existingEntitlement;
+  }
+
+  const {productId, offerToken} = selectOffer(await queryOffers(), planId);
+  const {status, purchases} = await StoreBilling.purchase(productId, offerToken);
+  if (status === 'cancelled' || status === 'pending') {
+    throw new IncompletePurchaseError(status);
+  }
+
+  acknowledgePurchases(purchases);
+  const entitlement = resolvePurchases(purchases) ?? resolvePurchases(await queryPurchases());
+  if (!entitlement) {
+    throw new Error(`No purchase of ${productId} exists after status "${status}"`);
+  }
+  return entitlement;
 }
 
 async function restore(): Promise<Entitlement | null> {
