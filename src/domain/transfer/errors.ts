@@ -1,3 +1,5 @@
+import type {EntryError} from '../diary/validateEntry';
+
 export type TransferErrorCode =
   | 'tooLarge'
   | 'emptyFile'
@@ -25,4 +27,35 @@ export function assertByteCount(byteCount: number, maxByteCount: number): void {
       `Expected at most ${maxByteCount} bytes, received ${byteCount}`,
     );
   }
+}
+
+export type SkipReason =
+  | EntryError
+  | 'alreadyInDiary'
+  | 'otherBaby'
+  | 'unsupportedType'
+  | 'unfinishedSleep'
+  | 'malformedRow'
+  | 'unreadableTime'
+  | 'ambiguousDate'
+  | 'unreadableValue'
+  | 'unitMissing'
+  | 'diaperKindMissing'
+  | 'weightMissing';
+
+/** The refusal of one CSV row. `value` is the offending cell. */
+export class RowError extends Error {
+  readonly reason: SkipReason;
+  readonly value: string;
+
+  constructor(reason: SkipReason, value = '') {
+    super(`Cannot import the row: ${reason}, value "${value}"`);
+    this.name = 'RowError';
+    this.reason = reason;
+    this.value = value;
+  }
+}
+
+export function rejectRow(reason: SkipReason, value?: string): never {
+  throw new RowError(reason, value);
 }
