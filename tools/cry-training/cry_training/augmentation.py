@@ -1,8 +1,4 @@
-"""Signal transforms that imitate other rooms, microphones and loudspeakers.
-
-Linear transforms work on the spectrum of a whole clip, where resampling is a truncation and
-filtering and reverberation are products.
-"""
+"""Signal transforms that imitate other rooms, microphones and loudspeakers."""
 
 import numpy as np
 from numpy.random import Generator
@@ -10,33 +6,31 @@ from numpy.typing import NDArray
 from scipy import fft
 
 from cry_training.corpus import Recording
-from cry_training.features import SAMPLE_RATE, FloatArray, decimate_samples
+from cry_training.features import FRAME_LENGTH, FRAME_RATE, MEL_FILTERS, SAMPLE_RATE, FloatArray, compute_mel_power, decimate_samples
 
 Spectrum = NDArray[np.complex64]
 
 CLIP_SECONDS = 5
 CLIP_LENGTH = CLIP_SECONDS * SAMPLE_RATE
-FREQUENCIES_HZ = np.maximum(fft.rfftfreq(CLIP_LENGTH, 1 / SAMPLE_RATE), 20).astype(np.float32)
+CLIP_FRAME_COUNT = CLIP_SECONDS * FRAME_RATE - 1
+FREQUENCIES_HZ = fft.rfftfreq(FRAME_LENGTH, 1 / SAMPLE_RATE) @ MEL_FILTERS / MEL_FILTERS.sum(axis=0)
 OCTAVES = np.log2(FREQUENCIES_HZ / 1000)
-FIRST_AUDIBLE_BIN = 100 * CLIP_SECONDS
 
 
 def convert_db_to_gain(level_db: float | FloatArray) -> FloatArray:
     return np.float32(10 ** (level_db / 20))
 
 
-def compute_clip_spectrum(samples: FloatArray) -> Spectrum:
-    """Return the spectrum of `samples` played at the speed that makes them last one clip."""
-    return fft.rfft(samples)[: len(FREQUENCIES_HZ)]
+def convert_db_to_power(level_db: float | FloatArray) -> FloatArray:
+    return convert_db_to_gain(2 * level_db)
 
 
-def normalize_spectrum(spectrum: Spectrum) -> Spectrum:
-    audible = spectrum[FIRST_AUDIBLE_BIN:]
-    return spectrum * np.float32((np.vdot(audible, audible).real + 1e-12) ** -0.5)
+def normalize_power(power: FloatArray) -> FloatArray:
+    return power / (power.mean() + 1e-20)
 
 
 def create_equalizer(random: Generator) -> FloatArray:
-    """Return a microphone's gain per bin: tilt, resonances and band limits."""
+    """Return a microphone's power gain per band: tilt, resonances and band limits."""
     gains_db = random.normal(0, 2) * OCTAVES
     for _ in range(4):
         distances = (OCTAVES - random.uniform(-2, 2)) / random.uniform(0.15, 0.8)
@@ -46,12 +40,12 @@ def create_equalizer(random: Generator) -> FloatArray:
     attenuation = (1 + (high_pass_hz / FREQUENCIES_HZ) ** 4) * (
         1 + (FREQUENCIES_HZ / low_pass_hz) ** random.uniform(8, 40)
     )
-    return (convert_db_to_gain(gains_db) / np.sqrt(attenuation)).astype(np.float32)
+    return (convert_db_to_power(gains_db) / attenuation).astype(np.float32)
 
 
 def create_room_response(random: Generator, measured_responses: list[Recording]) -> Spectrum:
     """Return a direct path plus a tail of decaying noise or of a shortened measured response."""
-    if random.random() < 0.3:
+    if measured_responses and random.random() < 0.3:
         tail = decimate_samples(random.choice(measured_responses).samples)[20:]
     else:
         tail = random.standard_normal(SAMPLE_RATE)
@@ -62,10 +56,10 @@ def create_room_response(random: Generator, measured_responses: list[Recording])
     return fft.rfft(response.astype(np.float32), CLIP_LENGTH)
 
 
-def create_noise(random: Generator) -> Spectrum:
-    """Return stationary noise with a slope between brown and white."""
-    white = fft.rfft(random.standard_normal(CLIP_LENGTH, dtype=np.float32))
-    return normalize_spectrum(white * convert_db_to_gain(random.uniform(-7, 1) * OCTAVES))
+def create_noise(random: Generator) -> FloatArray:
+    """Return the mel power of stationary noise with a slope between brown and white."""
+    white = compute_mel_power(random.standard_normal(CLIP_LENGTH, dtype=np.float32))
+    return normalize_power(white * convert_db_to_power(random.uniform(-7, 1) * OCTAVES))
 
 
 def compress_dynamics(random: Generator, samples: FloatArray) -> FloatArray:

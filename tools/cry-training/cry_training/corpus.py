@@ -1,6 +1,7 @@
 """Loads recordings and derives frame labels from the corpus's file labels."""
 
 import csv
+import subprocess
 from collections.abc import Collection
 from dataclasses import dataclass
 from functools import cached_property
@@ -19,6 +20,8 @@ from cry_training.features import (
     decimate_samples,
 )
 
+REPOSITORY_DIRECTORY = Path(__file__).parents[3]
+APP_SOUND_DIRECTORY = REPOSITORY_DIRECTORY / "src/assets/audio"
 CRY_CATEGORY = "infant_cry"
 MAX_PAUSE_FRAMES = FRAME_RATE
 FIRST_CRY_BAND = 10  # About 340 Hz, below an infant's fundamental frequency.
@@ -59,9 +62,19 @@ def fill_pauses(cry_mask: NDArray[np.bool_]) -> NDArray[np.bool_]:
     return filled
 
 
+def load_app_sounds() -> list[Recording]:
+    """Decode the app's sleep sounds with ffmpeg, because soundfile cannot read AAC."""
+    output_options = ["-ac", "1", "-ar", str(CORPUS_SAMPLE_RATE), "-f", "f32le", "-"]
+    recordings = []
+    for path in sorted([*APP_SOUND_DIRECTORY.glob("*.wav"), *APP_SOUND_DIRECTORY.glob("*.m4a")]):
+        pcm_bytes = subprocess.check_output(["ffmpeg", "-v", "error", "-i", path, *output_options])
+        recordings.append(Recording(np.frombuffer(pcm_bytes, np.float32)))
+    return recordings
+
+
 def load_corpus(corpus_directory: Path, excluded_sources: Collection[str]) -> Corpus:
-    """Return the training split's recordings by category."""
-    corpus: Corpus = {}
+    """Return the training split's recordings and the app's sounds by category."""
+    corpus = {"app_sound": load_app_sounds()}
     with (corpus_directory / "manifest.csv").open(newline="") as manifest:
         for row in csv.DictReader(manifest):
             if row["split"] != "train" or row["source"] in excluded_sources:

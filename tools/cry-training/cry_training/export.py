@@ -1,17 +1,16 @@
 """Writes the weights that the app bundles, and the reference output that its tests check."""
 
 import json
-from pathlib import Path
 
 import soundfile
 import torch
 from torch import Tensor
 from torch.nn.utils import fuse_conv_bn_eval
 
-from cry_training.features import compute_network_input, decimate_samples
+from cry_training.corpus import REPOSITORY_DIRECTORY
+from cry_training.features import compute_mel_power, compute_network_input, decimate_samples
 from cry_training.network import CryDetector, Layer
 
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
 MODEL_PATH = REPOSITORY_DIRECTORY / "src/assets/models/cryDetector.json"
 FIXTURE_DIRECTORY = REPOSITORY_DIRECTORY / "test/fixtures/cry"
 
@@ -52,6 +51,7 @@ def export_model(model: CryDetector) -> None:
     MODEL_PATH.write_text(json.dumps(serialized_model, separators=(",", ":")) + "\n")
 
     samples, _ = soundfile.read(FIXTURE_DIRECTORY / "infant-cry.wav", dtype="float32")
-    logits = model(torch.from_numpy(compute_network_input(decimate_samples(samples)))[None])
+    power = compute_mel_power(decimate_samples(samples))
+    logits = model(torch.from_numpy(compute_network_input(power))[None])
     logits_path = FIXTURE_DIRECTORY / "infant-cry-logits.json"
     logits_path.write_text(json.dumps(serialize_tensor(logits)) + "\n")

@@ -52,15 +52,14 @@ def decimate_samples(samples: FloatArray) -> FloatArray:
     return np.convolve(samples, DECIMATION_FILTER, mode="same")[::2]
 
 
-def compute_mel_power(samples: FloatArray) -> FloatArray:
+def compute_mel_power(samples: FloatArray, hop_length: int = HOP_LENGTH) -> FloatArray:
     """Return the mel spectrogram of 8 kHz `samples`, of shape (frames, bands)."""
-    frames = sliding_window_view(samples, FRAME_LENGTH)[::HOP_LENGTH]
+    frames = sliding_window_view(samples, FRAME_LENGTH)[::hop_length]
     spectra = fft.rfft(frames * HANN_WINDOW)
     return (spectra.real**2 + spectra.imag**2) @ MEL_FILTERS
 
 
-def compute_network_input(samples: FloatArray) -> FloatArray:
+def compute_network_input(power: FloatArray) -> FloatArray:
     """Return gain-independent log-mel levels, of shape (frames, bands, channels)."""
-    power = compute_mel_power(samples)
     levels = np.log10(power / (power.mean() + 1e-20) + POWER_FLOOR)
     return (levels + 2)[..., None]

@@ -8,6 +8,7 @@ import numpy as np
 import torch
 from torch import Tensor
 from torch.nn.functional import binary_cross_entropy_with_logits
+from torch.optim.lr_scheduler import OneCycleLR
 
 from cry_training.corpus import Corpus, load_corpus
 from cry_training.examples import ExampleGenerator
@@ -15,8 +16,10 @@ from cry_training.export import export_model
 from cry_training.network import TIME_STRIDE, CryDetector
 
 BATCH_SIZE = 32
-LEARNING_RATE = 5e-3
-WEIGHT_DECAY = 0.05
+LEARNING_RATE = 8e-3
+WEIGHT_DECAY = 0.1
+DECISIVE_RANKS = slice(12, 26)
+MIN_LABEL_RATIO = 0.15
 LOG_INTERVAL = 250
 
 logger = logging.getLogger(__name__)
@@ -27,22 +30,45 @@ def draw_batch(generator: ExampleGenerator) -> tuple[Tensor, Tensor]:
     return torch.from_numpy(np.stack(inputs)), torch.from_numpy(np.stack(labels)[:, ::TIME_STRIDE])
 
 
+def compute_losses(logits: Tensor, labels: Tensor) -> Tensor:
+    """Return each example's frame loss plus the loss of the app's decision on the whole clip."""
+    frame_losses = binary_cross_entropy_with_logits(logits, labels, reduction="none").mean(dim=1)
+    # The app reports a cry when 30% of the logits are positive, so those around that rank decide.
+    decisive_logits = logits.sort(descending=True).values[:, DECISIVE_RANKS].mean(dim=1)
+    cry_ratios = labels.mean(dim=1)
+    is_cry = cry_ratios >= MIN_LABEL_RATIO
+    clip_losses = binary_cross_entropy_with_logits(decisive_logits, is_cry.float(), reduction="none")
+    return frame_losses + clip_losses * (is_cry | (cry_ratios == 0))
+
+
+def create_schedulers(model: CryDetector, step_count: int) -> list[OneCycleLR]:
+    """Schedule Muon for the kernels of the hidden layers and AdamW for the other parameters."""
+    kernels = [layer.convolution.weight for layer in model.layers[1:]]
+    other_parameters = [item for item in model.parameters() if item not in set(kernels)]
+    optimizers = [
+        Muon(kernels, weight_decay=WEIGHT_DECAY),
+        torch.optim.AdamW(other_parameters, weight_decay=0, fused=True),
+    ]
+    return [
+        OneCycleLR(optimizer, LEARNING_RATE, step_count, pct_start=0.05, anneal_strategy="linear", cycle_momentum=False)
+        for optimizer in optimizers
+    ]
+
+
 def train_model(corpus: Corpus, step_count: int, seed: int) -> CryDetector:
     torch.manual_seed(seed)
     generator = ExampleGenerator(corpus, np.random.default_rng(seed))
     model = CryDetector().to(memory_format=torch.channels_last)
-    optimizer = torch.optim.AdamW(model.parameters(), weight_decay=WEIGHT_DECAY, fused=True)
-    scheduler = torch.optim.lr_scheduler.OneCycleLR(
-        optimizer, LEARNING_RATE, total_steps=step_count, pct_start=0.1
-    )
+    schedulers = create_schedulers(model, step_count)
     losses = []
     for step in range(1, step_count + 1):
         inputs, labels = draw_batch(generator)
-        loss = binary_cross_entropy_with_logits(model(inputs), labels)
-        optimizer.zero_grad()
+        loss = compute_losses(model(inputs), labels).mean()
+        model.zero_grad()
         loss.backward()
-        optimizer.step()
-        scheduler.step()
+        for scheduler in schedulers:
+            scheduler.optimizer.step()
+            scheduler.step()
         losses.append(loss.item())
         if step % LOG_INTERVAL == 0:
             logger.info("step %d: loss %.4f", step, np.mean(losses[-LOG_INTERVAL:]))

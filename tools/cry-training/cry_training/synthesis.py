@@ -1,0 +1,67 @@
+"""Synthesizes the cry-like negatives that the corpus lacks: sirens and cat calls."""
+
+import numpy as np
+from numpy.random import Generator
+from scipy.interpolate import PchipInterpolator
+
+from cry_training.features import CORPUS_SAMPLE_RATE, FloatArray
+
+SIREN_SECONDS = 7
+MAX_HARMONIC_HZ = 5000
+
+
+def interpolate_contour(values: FloatArray | list[float], sample_count: int) -> FloatArray:
+    """Return a smooth curve through evenly spaced `values`."""
+    curve = PchipInterpolator(np.linspace(0, sample_count, len(values)), values)
+    return curve(np.arange(sample_count)).astype(np.float32)
+
+
+def synthesize_harmonics(pitch_hz: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return unit sinusoids of shape (harmonics, samples), and their harmonic numbers."""
+    harmonic_count = int(MAX_HARMONIC_HZ / np.median(pitch_hz))
+    numbers = np.arange(1, harmonic_count + 1, dtype=np.float32)[:, None]
+    cycles = np.cumsum(pitch_hz, dtype=np.float64) / CORPUS_SAMPLE_RATE
+    sinusoids = np.sin(2 * np.pi * numbers * (cycles % 1).astype(np.float32))
+    return sinusoids * (numbers * pitch_hz < CORPUS_SAMPLE_RATE / 2), numbers
+
+
+def synthesize_siren(random: Generator) -> FloatArray:
+    """Return a wail, a yelp or a two-tone horn, with Doppler drift and fading."""
+    sample_count = SIREN_SECONDS * CORPUS_SAMPLE_RATE
+    period_seconds = 0.2 * 50 ** random.random()
+    phase = (np.arange(sample_count) / CORPUS_SAMPLE_RATE / period_seconds + random.random()) % 1
+    if 0.6 < period_seconds < 2.5 and random.random() < 0.6:
+        octaves = (phase < 0.5) * random.uniform(0.15, 0.5)
+    else:
+        sweep = np.interp(phase, [0, random.uniform(0.2, 0.8), 1], [1, 0, 1])
+        octaves = (1 - sweep ** random.uniform(1, 3)) * random.uniform(0.4, 1.3)
+    octaves += interpolate_contour(random.normal(0, 0.03, 4), sample_count)
+    sinusoids, numbers = synthesize_harmonics(random.uniform(300, 800) * 2**octaves)
+    gains = numbers ** -random.uniform(0.3, 2.5) * random.lognormal(0, 0.7, numbers.shape)
+    fading = interpolate_contour(random.lognormal(0, 0.35, random.integers(4, 60)), sample_count)
+    return ((sinusoids * gains).sum(axis=0) * fading).astype(np.float32)
+
+
+def synthesize_meow(random: Generator) -> FloatArray:
+    """Return a smooth pitch arch whose formants glide as the mouth opens and closes."""
+    sample_count = int(random.uniform(0.45, 1.8) * CORPUS_SAMPLE_RATE)
+
+    def draw_contour(values: list[float], deviation: float) -> FloatArray:
+        factors = random.lognormal(0, deviation, len(values))
+        return interpolate_contour(values * factors, sample_count)
+
+    pitch_hz = random.uniform(380, 900) * draw_contour([0.82, 1, 1, 0.92, 0.75], 0.06)
+    sinusoids, numbers = synthesize_harmonics(pitch_hz * draw_contour([1] * 60, 0.005))
+    opening = draw_contour([0.55, 0.95, 1.1, 0.85, 0.55], 0.12)
+    gains = np.full_like(sinusoids, 0.02)
+    for formant_hz in (
+        random.uniform(1100, 1700) * opening,
+        random.uniform(2000, 2900) * draw_contour([1.15, 1.1, 1, 0.8, 0.6], 0.08),
+        random.uniform(3400, 4400) * opening**0.2,
+    ):
+        distances = (numbers * pitch_hz - formant_hz) / random.uniform(100, 300)
+        gains += random.uniform(0.4, 1) / (1 + distances**2)
+    gains *= numbers ** (2 * opening - random.uniform(2, 3.2))
+    samples = (sinusoids * gains).sum(axis=0)
+    samples += random.normal(0, samples.std() * random.uniform(0.01, 0.1), sample_count)
+    return samples * draw_contour([0, 0.6, 1, 1, 0.8, 0.4, 0], 0.25)
