@@ -6,7 +6,15 @@ from numpy.typing import NDArray
 from scipy import fft
 
 from cry_training.corpus import Recording
-from cry_training.features import FRAME_LENGTH, FRAME_RATE, MEL_FILTERS, SAMPLE_RATE, FloatArray, compute_mel_power, decimate_samples
+from cry_training.features import (
+    FRAME_LENGTH,
+    FRAME_RATE,
+    MEL_FILTERS,
+    SAMPLE_RATE,
+    FloatArray,
+    compute_mel_power,
+    decimate_samples,
+)
 
 Spectrum = NDArray[np.complex64]
 

@@ -13,6 +13,7 @@ from torch.optim.lr_scheduler import OneCycleLR
 from cry_training.corpus import Corpus, load_corpus
 from cry_training.examples import ExampleGenerator
 from cry_training.export import export_model
+from cry_training.muon import Muon
 from cry_training.network import TIME_STRIDE, CryDetector
 
 BATCH_SIZE = 32
@@ -37,7 +38,9 @@ def compute_losses(logits: Tensor, labels: Tensor) -> Tensor:
     decisive_logits = logits.sort(descending=True).values[:, DECISIVE_RANKS].mean(dim=1)
     cry_ratios = labels.mean(dim=1)
     is_cry = cry_ratios >= MIN_LABEL_RATIO
-    clip_losses = binary_cross_entropy_with_logits(decisive_logits, is_cry.float(), reduction="none")
+    clip_losses = binary_cross_entropy_with_logits(
+        decisive_logits, is_cry.float(), reduction="none"
+    )
     return frame_losses + clip_losses * (is_cry | (cry_ratios == 0))
 
 
@@ -50,7 +53,14 @@ def create_schedulers(model: CryDetector, step_count: int) -> list[OneCycleLR]:
         torch.optim.AdamW(other_parameters, weight_decay=0, fused=True),
     ]
     return [
-        OneCycleLR(optimizer, LEARNING_RATE, step_count, pct_start=0.05, anneal_strategy="linear", cycle_momentum=False)
+        OneCycleLR(
+            optimizer,
+            LEARNING_RATE,
+            step_count,
+            pct_start=0.05,
+            anneal_strategy="linear",
+            cycle_momentum=False,
+        )
         for optimizer in optimizers
     ]
 
