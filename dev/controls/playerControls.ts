@@ -1,3 +1,10 @@
-import type {Control} from './createControl';
+import {type Control, createControl} from './createControl';
 
-export const playerControls: Control[] = [];
+export const soundLoading = createControl('soundLoading', 'Sound loading', ['succeed', 'fail']);
+
+export const phoneCall = createControl('phoneCall', 'Phone call (pauses sounds)', [
+  'none',
+  'active',
+]);
+
+export const playerControls: Control[] = [soundLoading, phoneCall];

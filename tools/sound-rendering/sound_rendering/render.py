@@ -2,6 +2,7 @@
 
 import argparse
 import math
+import shlex
 import subprocess
 import tempfile
 import zlib
@@ -18,10 +19,10 @@ from .performance import Performance
 from .signals import Samples, convert_to_gain, count_samples
 
 DEFAULT_SOUNDFONT_PATH = Path("/usr/share/sounds/sf3/MuseScore_General_Full.sf3")
-FLUIDSYNTH_OPTIONS = (
+FLUIDSYNTH_OPTIONS = shlex.split(
     "-ni -q -C0 -R1 -g 0.5 -r 48000 -O float -T wav"
     " -o synth.reverb.room-size=0.6 -o synth.dynamic-sample-loading=1"
-).split()
+)
 SILENCE_THRESHOLD_DB = -66
 TRAILING_SILENCE_SECONDS = 0.4
 

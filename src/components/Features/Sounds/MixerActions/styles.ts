@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md},
+  button: {flex: 1},
+});

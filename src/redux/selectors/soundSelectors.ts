@@ -1,0 +1,26 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {joinLayerTitles} from '../../domain/sounds/catalogue';
+import {areLayersEqual, getPlayableLayers} from '../../domain/sounds/mixes';
+import type {Layer, Mix} from '../../domain/sounds/types';
+import type {RootState} from '../types';
+
+export function selectLayers(state: RootState): Layer[] {
+  return state.playback.layers;
+}
+
+export function selectIsPlaying(state: RootState): boolean {
+  return state.playback.status === 'playing';
+}
+
+export function selectMixes(state: RootState): Mix[] {
+  return state.mixes;
+}
+
+/** The saved mix that has exactly the mixer's sounds and volumes. */
+export const selectCurrentMix = createSelector([selectLayers, selectMixes], (layers, mixes) =>
+  mixes.find(mix => layers.length > 0 && areLayersEqual(getPlayableLayers(mix), layers)),
+);
+
+export function selectPlaybackTitle(state: RootState): string {
+  return selectCurrentMix(state)?.name ?? joinLayerTitles(selectLayers(state));
+}
