@@ -1,4 +1,4 @@
-import {computePcmLevelDb} from '../../src/domain/cry/inputLevel';
+import {computeRmsDb} from '../../src/domain/audio/levels';
 import type {Files} from '../../src/services/files/types';
 import type {Recorder, RecordingOptions} from '../../src/services/recorder/types';
 import {encodeWav} from '../audio/encodeWav';
@@ -84,8 +84,7 @@ async function captureSamples({
     const samples = buffer.subarray(0, clip.length - sampleCount);
     clip.set(samples, sampleCount);
     sampleCount += samples.length;
-    const levelDb = computePcmLevelDb(Int16Array.from(samples, sample => sample * 32767));
-    onProgress({elapsedSeconds: sampleCount / SAMPLE_RATE, levelDb});
+    onProgress({elapsedSeconds: sampleCount / SAMPLE_RATE, levelDb: computeRmsDb(samples)});
     if (sampleCount === clip.length || signal.aborted) {
       endCapture();
     }

@@ -1,12 +1,13 @@
 import {AudioModule, type AudioStream} from 'expo-audio';
 import {Platform} from 'react-native';
-import {computePcmLevelDb} from '../../domain/cry/inputLevel';
+import {computeRmsDb} from '../../domain/audio/levels';
 import type {Recorder, RecordingOptions} from './types';
 
 // iOS deactivates the audio session 100 ms after a pause, which would end a new stream.
 const SESSION_RELEASE_DELAY_MS = 250;
 // An interruption stops the buffers without raising an event.
 const BUFFER_TIMEOUT_MS = 2000;
+const INT16_FULL_SCALE = 32768;
 
 /** On iOS the requested rate stays the hardware rate of later playback, so the analysis resamples instead. */
 function getRequestedSampleRate(): number {
@@ -26,10 +27,10 @@ function waitForAudio(
     const subscription = stream.addListener('audioStreamBuffer', ({data, sampleRate}) => {
       clearTimeout(timeout);
       timeout = setTimeout(handleTimeout, BUFFER_TIMEOUT_MS);
-      const samples = new Int16Array(data);
+      const samples = Float32Array.from(new Int16Array(data), sample => sample / INT16_FULL_SCALE);
       sampleCount += samples.length;
       const elapsedSeconds = sampleCount / sampleRate;
-      onProgress({elapsedSeconds, levelDb: computePcmLevelDb(samples)});
+      onProgress({elapsedSeconds, levelDb: computeRmsDb(samples)});
       if (elapsedSeconds >= durationSeconds) {
         removeListeners();
         resolve();
