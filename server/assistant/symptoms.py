@@ -18,7 +18,8 @@ SYMPTOM_PATTERNS = [
     r"(?:3[4589]|4[0-3]|10[0-9])[.,]\d|thermometer|toasty|on fire",
     # Digestion and hydration
     r"vom+it\w*|(?:throw\w*|threw)(?: \w+){0,3} up|puk\w+|barf\w*|projectile|reflux|retch\w*",
-    r"(?:spit\w*|spat|bring\w*|brought|(?:comes|coming|came) back) up|arch(?:es|ing)|keep(?: \w+){1,3} down",
+    r"(?:spit\w*|spat|bring\w*|brought|(?:comes|coming|came) back) up",
+    r"arch(?:es|ing)|keep(?: \w+){1,3} down",
     r"diar[rhe]\w*|the runs|gag\w*|constipat\w+|dehydrat\w+|bloat\w+|mucus|sunken",
     r"(?:watery|runny|loose|hard|black|white|green|red) (?:poo\w*|stools?)",
     rf"(?:poo|poops?|stools?){UP_TO_THREE_WORDS} (?:watery|runny|loose|hard|black|white|green|red)",
@@ -29,7 +30,8 @@ SYMPTOM_PATTERNS = [
     r"off (?:his|her|their) (?:food|feeds?|milk)|(?:losing|lost) weight|weight loss",
     # Breathing
     r"breath\w*|cough\w*|wheez\w+|chok\w+|gasp\w*|grunt\w*|croup\w*|congest\w+|snot\w*|sneez\w+",
-    r"stuffy|stuffed up|phlegm|sniffl\w+|hoarse|rattl(?:y|ing)|raspy|drown\w*|under(?: the)? ?water",
+    r"stuffy|stuffed up|phlegm|sniffl\w+|hoarse|rattl(?:y|ing)|raspy",
+    r"drown\w*|under(?: the)? ?water",
     # Responsiveness and movement
     rf"(?:{NEGATION}|hard|harder|difficult|trouble){UP_TO_THREE_WORDS}"
     r" (?:wake|waking|woken|rouse|respond\w*|mov(?:e|ing)|(?:him|her)self)",
