@@ -5,29 +5,39 @@ import type {Entry} from '../diary/types';
 /** Entries closer than this are one episode: a brief waking, or the second side of a feed. */
 const MERGE_THRESHOLD_MINUTES = {feed: 30, sleep: 15, diaper: 10};
 
-/**
- * Returns the completed episodes of `type`, oldest first. `entries` must be sorted by `startAt`.
- * Feeds and diapers count from their start, so their episode ends where its last entry starts.
- */
-export function listEpisodes(entries: Entry[], type: 'feed' | 'sleep' | 'diaper'): Interval[] {
-  const thresholdMs = MERGE_THRESHOLD_MINUTES[type] * millisecondsInMinute;
+type EpisodeType = keyof typeof MERGE_THRESHOLD_MINUTES;
+
+/** A longer time between two sleeps probably holds a sleep that was not logged. */
+export const MAX_WAKE_WINDOW_MINUTES = 360;
+
+export function getMinutesBetween(startMs: number, endMs: number): number {
+  return (endMs - startMs) / millisecondsInMinute;
+}
+
+/** `intervals` must be sorted by `startMs`. */
+export function mergeIntoEpisodes(intervals: Interval[], type: EpisodeType): Interval[] {
   const episodes: Interval[] = [];
-  for (const entry of entries) {
-    const endAt = type === 'sleep' ? entry.endAt : entry.startAt;
-    if (entry.type !== type || endAt === null) {
-      continue;
-    }
-    const episode = {startMs: Date.parse(entry.startAt), endMs: Date.parse(endAt)};
+  for (const {startMs, endMs} of intervals) {
     const previous = episodes.at(-1);
-    if (previous && episode.startMs - previous.endMs < thresholdMs) {
-      previous.endMs = Math.max(previous.endMs, episode.endMs);
+    if (previous && getMinutesBetween(previous.endMs, startMs) < MERGE_THRESHOLD_MINUTES[type]) {
+      previous.endMs = Math.max(previous.endMs, endMs);
     } else {
-      episodes.push(episode);
+      episodes.push({startMs, endMs});
     }
   }
   return episodes;
 }
 
-export function getMinutesBetween(startMs: number, endMs: number): number {
-  return (endMs - startMs) / millisecondsInMinute;
+/**
+ * Returns the completed episodes of `type`, oldest first. `entries` must be sorted by `startAt`.
+ * Feeds and diapers count from their start, so their episode ends where its last entry starts.
+ */
+export function listEpisodes(entries: Entry[], type: EpisodeType): Interval[] {
+  const intervals = entries
+    .filter(entry => entry.type === type)
+    .flatMap(entry => {
+      const endAt = type === 'sleep' ? entry.endAt : entry.startAt;
+      return endAt ? [{startMs: Date.parse(entry.startAt), endMs: Date.parse(endAt)}] : [];
+    });
+  return mergeIntoEpisodes(intervals, type);
 }

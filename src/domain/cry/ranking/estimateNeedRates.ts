@@ -1,7 +1,7 @@
 import {min, range} from 'd3-array';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {Interval} from '../../diary/sleepIntervals';
-import {getMinutesBetween} from '../../sleep/episodes';
+import {getMinutesBetween, MAX_WAKE_WINDOW_MINUTES} from '../../sleep/episodes';
 import {MAX_CARE_INTERVAL_MINUTES} from './getElapsedTimes';
 import type {Need} from './types';
 
@@ -30,7 +30,7 @@ export type KernelParameters = {
  */
 export const ELAPSED_MINUTES_RANGES: Record<Need, {min: number; max: number}> = {
   feed: {min: 30, max: MAX_CARE_INTERVAL_MINUTES},
-  sleep: {min: 15, max: 360},
+  sleep: {min: 15, max: MAX_WAKE_WINDOW_MINUTES},
   diaper: {min: 30, max: MAX_CARE_INTERVAL_MINUTES},
 };
 

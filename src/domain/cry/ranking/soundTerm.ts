@@ -9,6 +9,16 @@ const PITCH_RANGE_HZ = {low: 350, high: 550};
 const REGULARITY_RANGE = {low: 0.35, high: 0.9};
 const PAUSE_RANGE_SECONDS = {low: 0.15, high: 0.7};
 
+/** A cry that favours no reason. */
+export const NEUTRAL_FEATURES: CryFeatures = {
+  rmsDb: (LOUDNESS_RANGE_DB.low + LOUDNESS_RANGE_DB.high) / 2,
+  pitchHz: (PITCH_RANGE_HZ.low + PITCH_RANGE_HZ.high) / 2,
+  boutRegularity: (REGULARITY_RANGE.low + REGULARITY_RANGE.high) / 2,
+  meanPauseSeconds: (PAUSE_RANGE_SECONDS.low + PAUSE_RANGE_SECONDS.high) / 2,
+  pauseRateHz: 0.6,
+  cryRatio: 1,
+};
+
 /** Maps `low` to -1 and `high` to 1, and clamps beyond them. */
 function normalizeFeature(value: number, {low, high}: FeatureRange): number {
   return Math.max(-1, Math.min(1, (2 * value - low - high) / (high - low)));
