@@ -13,6 +13,7 @@ export default {
   progress: {
     reading: 'Reading the file…',
     checking: 'Checking each row…',
+    percent: '{{percent}}%',
     body: 'Nothing changes until you confirm.',
   },
   export: {
@@ -44,8 +45,9 @@ export default {
     },
     dateOrder: {
       title: 'Which date is this?',
-      body: "The file doesn't say whether the day or the month comes first.",
-      label: 'In the file',
+      body: 'The file has "{{time}}", which can be read two ways. Your answer applies to every row.',
+      dayFirst: 'Day first',
+      monthFirst: 'Month first',
     },
     babyName: {
       title: 'Whose entries do you want?',
@@ -100,7 +102,7 @@ export default {
     sameBaby: 'Same baby as {{name}} on this phone',
     merged: 'The two diaries become one',
     separate: 'Added as another baby',
-    contents: 'What comes back',
+    contents: 'In this backup',
     newEntries: 'New entries',
     updatedEntries: 'Updated entries',
     unchangedEntries: 'Entries already here',

@@ -1,0 +1,67 @@
+import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import errorArt from '../../../../assets/svg/illustration-empty-diary.svg';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import type {FileTask} from '../../../../hooks/useFileTask';
+import Screen from '../../../Layout/Screen';
+import Button from '../../../UI/Button';
+import EmptyState from '../../../UI/EmptyState';
+import IconCaption from '../../../UI/IconCaption';
+import FileProgress from '../FileProgress';
+
+type Props = {
+  header: ReactNode;
+  /** The introduction, which progress or an error replaces. */
+  children: ReactNode;
+  caption: string;
+  buttonLabel: string;
+  maxMegabytes: number;
+  fileTask: FileTask;
+  onChooseFile: () => void;
+};
+
+/** The first step of an import or a restore. */
+export default function ChooseFileStep({
+  header,
+  children,
+  caption,
+  buttonLabel,
+  maxMegabytes,
+  fileTask: {isRunning, progress, errorCode},
+  onChooseFile,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const error = errorCode && {
+    title: t(`transfer.errors.${errorCode}.title`),
+    body: t(`transfer.errors.${errorCode}.body`, {megabytes: maxMegabytes}),
+  };
+  useAnnouncement(isRunning ? null : error?.title);
+
+  if (progress) {
+    return (
+      <Screen header={header}>
+        <FileProgress progress={progress} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <IconCaption icon={ShieldCheckIcon} text={error ? t('transfer.errors.caption') : caption} />
+      <Button
+        icon={FolderOpenIcon}
+        label={error ? t('transfer.chooseAnotherFile') : buttonLabel}
+        isLoading={isRunning}
+        onPress={onChooseFile}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {error ? <EmptyState illustration={errorArt} {...error} /> : children}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {groups} from 'd3-array';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {EntryType} from '../../../../domain/diary/types';
+import type {ImportPreview} from '../../../../domain/transfer/import/types';
+import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {getBabyTextOptions} from '../../../../i18n/formatBaby';
+import {formatEntryCount, formatEntryDateRange} from '../../../../i18n/formatTransfer';
+import ListCard from '../../../UI/ListCard';
+import ListRow from '../../../UI/ListRow';
+import Notice from '../../../UI/Notice';
+import SectionTitle from '../../../UI/SectionTitle';
+import Text from '../../../UI/Text';
+import EntryIcon from '../../Diary/EntryIcon';
+import PreviewHeading from '../PreviewHeading';
+import SkippedRowGroup from '../SkippedRowGroup';
+
+type Props = {preview: ImportPreview};
+
+export default function ImportSummary({preview}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {name, capitalizedName} = getBabyTextOptions(useActiveBaby());
+  const {entries, skippedRows, unrecognizedFileNames} = preview;
+  const formats = preview.formats.map(format => t(`transfer.import.formats.${format}`)).join(', ');
+  const overline = t('transfer.import.source', {formats});
+  const entryCounts = Object.entries(preview.entryCounts) as [EntryType, number][];
+
+  return (
+    <>
+      {entries.length === 0 ? (
+        <PreviewHeading
+          overline={overline}
+          title={t('transfer.import.nothingNew.title')}
+          subtitle={t('transfer.import.nothingNew.body', {capitalizedName})}
+        />
+      ) : (
+        <>
+          <PreviewHeading
+            overline={overline}
+            title={t('transfer.import.previewTitle', {
+              entries: formatEntryCount(entries.length),
+              name,
+            })}
+            subtitle={formatEntryDateRange(entries)}
+          />
+          <ListCard>
+            {entryCounts
+              .filter(([, count]) => count > 0)
+              .map(([type, count]) => (
+                <ListRow
+                  key={type}
+                  leading={<EntryIcon type={type} size={32} />}
+                  title={t(`diary.types.${type}`)}
+                  trailing={
+                    <Text variant="label" isTabular>
+                      {t('transfer.count', {count})}
+                    </Text>
+                  }
+                />
+              ))}
+          </ListCard>
+        </>
+      )}
+      {unrecognizedFileNames.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('transfer.import.unrecognizedFiles', {count: unrecognizedFileNames.length})}
+          body={unrecognizedFileNames.join(', ')}
+        />
+      )}
+      {skippedRows.length > 0 && (
+        <>
+          <SectionTitle title={t('transfer.import.skippedTitle', {count: skippedRows.length})} />
+          <ListCard>
+            {groups(skippedRows, row => row.reason).map(([reason, rows]) => (
+              <SkippedRowGroup key={reason} reason={reason} rows={rows} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}
