@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {calendarDateSchema, instantSchema} from '../time/types';
+import {type CalendarDate, calendarDateSchema, instantSchema} from '../time/types';
 
 export type Milestone = {
   id: string;
@@ -28,3 +28,8 @@ export const milestoneProgressSchema = z.object({
   updatedAt: instantSchema,
 });
 export type MilestoneProgress = z.infer<typeof milestoneProgressSchema>;
+
+export type Achievement = Pick<MilestoneProgress, 'photoUri' | 'note'> & {achievedOn: CalendarDate};
+
+/** One baby's achieved stages, keyed by milestone id. */
+export type AchievementsById = Partial<Record<string, Achievement>>;
