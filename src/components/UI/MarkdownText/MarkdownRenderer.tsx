@@ -100,8 +100,9 @@ export class MarkdownRenderer extends Renderer {
     return this.renderSpan(content, styles.emphasis);
   }
 
+  /** Tildes in advice are ranges or estimates ("6~8 feeds of 60~90 ml"), so they stay visible. */
   del(content: Content): ReactNode {
-    return this.renderSpan(content, styles.strikethrough);
+    return this.renderSpan(['~', content, '~']);
   }
 
   escape(text: string): ReactNode {

@@ -13,5 +13,4 @@ export const styles = StyleSheet.create({
   strong: {fontFamily: fonts.bold},
   // No italic face is bundled.
   emphasis: {fontFamily: fonts.semiBold},
-  strikethrough: {textDecorationLine: 'line-through'},
 });
