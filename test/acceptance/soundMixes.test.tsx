@@ -92,7 +92,7 @@ test('asks before discarding a typed name', async () => {
 
 test('renames a mix', async () => {
   const services = await openMixesWhilePlayingRain();
-  await pressControl('Rename Bedtime');
+  await pressControl(/^Rename Bedtime/);
 
   await userEvent.paste(screen.getByLabelText('Mix name'), 'Car ride');
   await pressControl('Save name');

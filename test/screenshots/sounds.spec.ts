@@ -96,7 +96,7 @@ test('saving, renaming and deleting a mix', async ({page}) => {
   await page.getByRole('textbox').fill('Light rain');
   await captureScreenshot(page, 'sounds-mixes-save');
 
-  await clickButton(page, 'Rename Bedtime');
+  await clickButton(page, 'Rename Bedtime, Sea, Pink noise');
   await captureScreenshot(page, 'sounds-mixes-rename');
 
   await clickButton(page, 'Cancel');

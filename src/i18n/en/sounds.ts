@@ -48,7 +48,7 @@ export default {
     saved: '{{name}} saved',
     play: 'Play {{name}}',
     pause: 'Pause {{name}}',
-    rename: 'Rename {{name}}',
+    rename: 'Rename {{name}}, {{subtitle}}',
     renameTitle: 'Rename mix',
     renameLabel: 'Mix name',
     renameConfirm: 'Save name',

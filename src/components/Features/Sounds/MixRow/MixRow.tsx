@@ -31,8 +31,7 @@ function MixRow({mix, onRename, onDelete}: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={t('sounds.mixes.rename', {name})}
-        accessibilityHint={subtitle}
+        aria-label={t('sounds.mixes.rename', {name, subtitle})}
         onPress={() => onRename(mix)}
         style={styles.summary}>
         <SoundCover layers={layers} />
@@ -41,7 +40,9 @@ function MixRow({mix, onRename, onDelete}: Props): ReactElement {
             <Text variant="label" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
-            <PencilIcon size={13} color={colors.textSecondary} />
+            <View>
+              <PencilIcon size={13} color={colors.textSecondary} />
+            </View>
           </View>
           <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {subtitle}
