@@ -64,7 +64,8 @@ export type StackParamList = {
   /** `date` is the diary day on screen, `yyyy-MM-dd`. */
   AddEntry: {date?: string} | undefined;
   QuickLog: {type: 'feed' | 'diaper'};
-  EntryEditor: {entryId: string} | {type: EditableEntryType; date?: string};
+  EntryEditor:
+    {entryId: string} | {type: EditableEntryType; date?: string; method?: 'breast' | 'bottle'};
   Mixer: undefined;
   Mixes: undefined;
   Milestones: undefined;

@@ -37,7 +37,7 @@ export default function MainNavigator(): ReactElement {
       <Stack.Screen name={routes.TABS} component={TabNavigator} />
       <Stack.Screen name={routes.HELP} component={HelpScreen} />
       <Stack.Screen name={routes.ARTICLE_READER} component={ArticleReaderScreen} />
-      <Stack.Screen name={routes.ASSISTANT} component={AssistantScreen} />
+
       <Stack.Screen name={routes.ASSISTANT_DISCLOSURE} component={AssistantDisclosureScreen} />
       <Stack.Screen name={routes.GROWTH} component={GrowthScreen} />
       <Stack.Screen name={routes.DOCTOR_SUMMARY} component={DoctorSummaryScreen} />
@@ -49,11 +49,10 @@ export default function MainNavigator(): ReactElement {
       <Stack.Screen name={routes.DOCUMENT} component={DocumentScreen} />
       <Stack.Screen name={routes.LICENSES} component={LicensesScreen} />
       {/* A back swipe would bypass the discard question. */}
-      <Stack.Screen
-        name={routes.BABY_PROFILE}
-        component={BabyProfileScreen}
-        options={{gestureEnabled: false}}
-      />
+      <Stack.Group screenOptions={{gestureEnabled: false}}>
+        <Stack.Screen name={routes.BABY_PROFILE} component={BabyProfileScreen} />
+        <Stack.Screen name={routes.ASSISTANT} component={AssistantScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={options.modal}>
         <Stack.Screen name={routes.CRY_RESULT} component={CryResultScreen} />
         <Stack.Screen name={routes.PAYWALL} component={PaywallScreen} />
