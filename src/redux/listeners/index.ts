@@ -1,5 +1,6 @@
 import type {StartListening} from '../types';
 import {startAttributionListeners} from './attributionListeners';
+import {startMilestoneListeners} from './milestoneListeners';
 import {startPlaybackListeners} from './playbackListeners';
 import {startPremiumListeners} from './premiumListeners';
 import {startReminderListeners} from './reminderListeners';
@@ -7,6 +8,7 @@ import {startStorageListeners} from './storageListeners';
 
 export function startListeners(startListening: StartListening): void {
   startAttributionListeners(startListening);
+  startMilestoneListeners(startListening);
   startPlaybackListeners(startListening);
   startPremiumListeners(startListening);
   startReminderListeners(startListening);

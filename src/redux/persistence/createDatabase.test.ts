@@ -70,3 +70,10 @@ test('starts a task only after the previous one has settled', async () => {
 
   expect(events).toEqual(['first ended', 'second started']);
 });
+
+test('refuses a month that Android could not read back', async () => {
+  const {database} = await loadDatabase();
+  const months = {'2027-01': Array(10_000).fill(buildFeedEntry())};
+
+  await expect(database.runExclusive(writer => writer.write({months}))).rejects.toThrow('exceeds');
+});

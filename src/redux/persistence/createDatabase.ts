@@ -5,6 +5,7 @@ import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   listStoredMonths,
+  serializeMonth,
   STATE_KEY,
   toMonthStorageKey,
 } from '../../domain/storage/storageFormat';
@@ -40,7 +41,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
         if (unreadableMonths.includes(monthKey)) {
           throw new UnreadableMonthError(monthKey);
         }
-        values[toMonthStorageKey(monthKey)] = JSON.stringify(entries);
+        values[toMonthStorageKey(monthKey)] = serializeMonth(entries);
       }
       await storage.setMany(values);
     },

@@ -1,5 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
+import type {BabyProfile} from '../../domain/babies/types';
 import {computeChangedMonths, type EntryChange} from '../../domain/diary/entryChanges';
+import type {Entry} from '../../domain/diary/types';
 import {PERSISTED_SLICE_NAMES, type PersistedState} from '../../domain/storage/persistedState';
 import {rootReducer} from '../rootReducer';
 import {stateWriteFinished} from '../slices/appSlice';
@@ -9,14 +11,25 @@ import type {AppThunk, RootState} from '../types';
 /** Changes to diary entries, and `actions` that change persisted slices. */
 export type Change = EntryChange & {actions?: UnknownAction[]};
 
-function pickPersistedState(state: PersistedState): PersistedState {
+export function pickPersistedState(state: PersistedState): PersistedState {
   return Object.fromEntries(
     PERSISTED_SLICE_NAMES.map(name => [name, state[name]]),
   ) as PersistedState;
 }
 
+/** Returns the persisted slices as they will be after `actions`. */
 function reducePersistedState(state: RootState, actions: UnknownAction[]): PersistedState {
   return pickPersistedState(actions.reduce<PersistedState>(rootReducer, pickPersistedState(state)));
+}
+
+/** A save that was queued behind a deletion must not bring entries back. */
+function assertBabiesExist({added = [], updated = []}: EntryChange, babies: BabyProfile[]): void {
+  const orphanedEntry = added
+    .concat(updated)
+    .find(entry => !babies.some(({id}) => id === entry.babyId));
+  if (orphanedEntry) {
+    throw new Error(`Entry ${orphanedEntry.id} has the unknown babyId ${orphanedEntry.babyId}`);
+  }
 }
 
 /**
@@ -31,10 +44,9 @@ export function saveChange(change: Change | ((state: RootState) => Change)): App
       const state = getState();
       const {actions = [], ...entryChange} = typeof change === 'function' ? change(state) : change;
       const months = computeChangedMonths(state.diary.entriesByMonth, entryChange);
-      await writer.write({
-        months,
-        state: actions.length > 0 ? reducePersistedState(state, actions) : undefined,
-      });
+      const nextState = reducePersistedState(state, actions);
+      assertBabiesExist(entryChange, nextState.babies);
+      await writer.write({months, state: actions.length > 0 ? nextState : undefined});
       dispatch(monthsSaved(months));
       actions.forEach(action => dispatch(action));
     });
