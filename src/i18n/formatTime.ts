@@ -12,7 +12,12 @@ export function formatClockTime(time: Time, uses24HourClock: boolean): string {
   return format(time, uses24HourClock ? 'HH:mm' : 'h:mm aaa');
 }
 
-/** "Today", "Yesterday", "12 Jan", or "12 Dec 2026" in another year. */
+/** "12 Jan", or "12 Dec 2026" in another year. */
+export function formatShortDate(time: Time, now: Date): string {
+  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "Today", "Yesterday" or the short date. */
 export function formatRelativeDay(time: Time, now: Date): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount === 0) {
@@ -21,7 +26,7 @@ export function formatRelativeDay(time: Time, now: Date): string {
   if (dayCount === 1) {
     return i18n.t('common.time.yesterday');
   }
-  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+  return formatShortDate(time, now);
 }
 
 /** "2 November 2026". */

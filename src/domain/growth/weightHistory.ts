@@ -13,19 +13,21 @@ export type WeightPoint = {
   percentile: number | null;
 };
 
+export function toWeightPoint(entry: WeightEntry, baby: BabyProfile): WeightPoint {
+  const signedAgeDays = countDaysBetween(
+    getCorrectedBirthDate(baby),
+    toCalendarDate(entry.startAt),
+  );
+  return {
+    entry,
+    ageDays: Math.max(0, signedAgeDays),
+    percentile: computeWeightPercentile(baby.sex, signedAgeDays, entry.kg),
+  };
+}
+
 /** Returns the baby's weights, oldest first. */
 export function listWeightPoints(entriesByMonth: EntriesByMonth, baby: BabyProfile): WeightPoint[] {
   return listEntries(entriesByMonth, baby.id)
     .filter(entry => entry.type === 'weight')
-    .map(entry => {
-      const signedAgeDays = countDaysBetween(
-        getCorrectedBirthDate(baby),
-        toCalendarDate(entry.startAt),
-      );
-      return {
-        entry,
-        ageDays: Math.max(0, signedAgeDays),
-        percentile: computeWeightPercentile(baby.sex, signedAgeDays, entry.kg),
-      };
-    });
+    .map(entry => toWeightPoint(entry, baby));
 }

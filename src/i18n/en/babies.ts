@@ -8,6 +8,21 @@ export default {
     years: '{{count}} years',
   },
   chipLabel: '{{capitalizedName}}, {{age}}. Switch or add a baby',
+  switcher: {
+    title_one: 'Your baby',
+    title_other: 'Your babies',
+    add: 'Add a baby',
+    edit: 'Edit the profile of {{name}}',
+    correctedAge_one: '{{age}} · 1 week corrected',
+    correctedAge_other: '{{age}} · {{count}} weeks corrected',
+  },
+  profile: {title: 'Baby profile', remove: 'Remove this baby'},
+  removal: {
+    title: 'Remove {{name}}?',
+    body: "This baby's diary, milestones, photos and chat will be erased from this phone. It can't be undone.",
+    confirm: 'Remove and erase',
+    cancel: 'Keep everything',
+  },
   form: {
     name: 'Name',
     birthDate: 'Birth date',

@@ -1,1 +1,32 @@
-export default {} as const;
+export default {
+  title: "Doctor's summary",
+  period: 'Period',
+  dayCount: '{{count}} days',
+  heading: '{{capitalizedName}}, {{age}}',
+  born: 'Born {{birthDate}}',
+  bornEarly: 'Born {{birthDate}}, due {{dueDate}}',
+  dateRange: '{{first}} to {{last}}',
+  notLogged: 'Not logged',
+  perDay: '{{average}} a day',
+  total: '{{total}} in all',
+  feedingAndSleep: 'Feeds, diapers and sleep',
+  totals: {
+    feedCount: 'Feeds',
+    feedVolumeMl: 'Measured volume',
+    wetDiaperCount: 'Wet diapers',
+    dirtyDiaperCount: 'Dirty diapers',
+    sleepMinutes: 'Sleep',
+  },
+  temperatures: 'Temperatures',
+  medicines: 'Medicines',
+  weights: 'Weight',
+  weightPercentile: '{{weight}} · {{percentile}} percentile',
+  method:
+    'From entries logged by a caregiver in Hushlet. Daily averages skip today and days with nothing of that type logged. A mixed diaper counts as wet and dirty. Percentiles follow the WHO Child Growth Standards.',
+  share: 'Share as text',
+  shareError: "We couldn't open the share sheet. Please try again.",
+  empty: {
+    title: 'Nothing logged in these days',
+    body: 'Feeds, diapers, sleep, temperatures and medicines from the diary will be summed up here.',
+  },
+} as const;

@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  title: {marginTop: spacing.md, marginBottom: -spacing.xs, marginHorizontal: spacing.xs},
+  title: {marginTop: spacing.md, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs},
 });
