@@ -109,7 +109,7 @@ export function checkIosProject(): string {
   const privacyManifest = plist.parse(readFileSync('ios/Hushlet/PrivacyInfo.xcprivacy', 'utf8'));
   assert.partialDeepStrictEqual(privacyManifest, {NSPrivacyTracking: false});
 
-  assertFileIncludes('ios/Podfile', ["'Microphone'", "'AppTrackingTransparency'"]);
+  assertFileIncludes('ios/Podfile', ["'Camera'", "'Microphone'", "'AppTrackingTransparency'"]);
   assertFileIncludes('ios/Hushlet.xcodeproj/project.pbxproj', [
     appConfig.ios.bundleIdentifier,
     'TARGETED_DEVICE_FAMILY = "1,2"',
