@@ -1,7 +1,7 @@
 export default {
   title: 'Assistant',
   titleForBaby: 'Assistant for {{name}}',
-  caution: 'AI answers can be wrong. If you are worried, call your doctor.',
+  caution: 'AI answers can be wrong. If worried, call your doctor.',
   empty: {
     title: 'What is on your mind?',
     body: "Ask about sleep, feeding or crying. Answers draw on {{name}}'s last 7 days.",
