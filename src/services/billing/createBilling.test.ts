@@ -140,6 +140,13 @@ describe('getEntitlement', () => {
     await expect(billing.getEntitlement()).rejects.toThrow('Network error');
   });
 
+  test("rejects instead of confirming Google Play's cached purchase while offline", async () => {
+    store.getPurchases.mockResolvedValue([buildPurchase({expiresAtMs: null})]);
+    store.getOffers.mockRejectedValue(new Error('Network error'));
+
+    await expect(billing.getEntitlement()).rejects.toThrow('Network error');
+  });
+
   test('acknowledges a paid purchase, but not a pending one', async () => {
     store.getPurchases.mockResolvedValue([
       buildPurchase({unacknowledgedToken: 'paid'}),

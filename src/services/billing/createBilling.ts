@@ -50,13 +50,12 @@ async function getPlans(): Promise<Plan[]> {
 
 async function getEntitlement(): Promise<Entitlement> {
   const entitlement = findEntitlement(await queryPurchases());
-  if (entitlement) {
-    return entitlement;
+  // Offline, the store answers from a cache that misses renewals and cancellations. An answer
+  // without an expiry therefore counts only after a product query, which needs the network.
+  if (!entitlement?.expiresAt) {
+    await queryOffers();
   }
-  // Offline, the store's cache omits a subscription whose renewal it has not seen. A product query
-  // needs the network, so it rejects in that case instead of reporting an expiry.
-  await queryOffers();
-  return FREE_ENTITLEMENT;
+  return entitlement ?? FREE_ENTITLEMENT;
 }
 
 /** Returns the entitlement that `purchases` grant, and throws when the only payment is pending. */
