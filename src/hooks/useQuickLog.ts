@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/ServicesContext';
 import type {BreastSide, DiaperKind} from '../domain/diary/types';
+import {dateSelected} from '../redux/slices/diarySlice';
 import {
   logBottle,
   logDiaper,
@@ -47,6 +48,7 @@ export function useQuickLog(onLogged?: () => void): QuickLog {
       const inverse = await dispatch(thunk);
       if (inverse) {
         const undo = (): Promise<void> => runUndo(() => dispatch(saveChange(inverse)));
+        dispatch(dateSelected(null));
         device.playHaptic();
         showToast({message, action: {label: t('common.undo'), onPress: undo}});
       }

@@ -5,7 +5,7 @@ import {
   convertKgToPoundsAndOunces,
   convertMlToFluidOunces,
 } from '../domain/units/conversion';
-import {formatDecimal, formatFixedDecimal} from '../domain/units/decimal';
+import {formatDecimal, formatFixedDecimal, roundDecimal} from '../domain/units/decimal';
 import {i18n} from '.';
 import type diary from './en/diary';
 import {joinQuantityParts, type QuantityPart} from './formatDuration';
@@ -18,7 +18,7 @@ export type UnitFormat = {
   getVolumeParts: (ml: number) => QuantityPart[];
   getMassParts: (grams: number) => QuantityPart[];
   getWeightParts: (kg: number) => QuantityPart[];
-  /** "120 ml" or "4.1 oz". */
+  /** "120 ml", "4.1 oz" or "4.25 oz". */
   formatVolume: (ml: number) => string;
   /** "30 g" or "1.1 oz". */
   formatMass: (grams: number) => string;
@@ -45,7 +45,12 @@ export function createUnitFormat(units: Units, decimalSeparator: string): UnitFo
   }
 
   function getVolumeParts(ml: number): QuantityPart[] {
-    return [isMetric ? createPart(ml, 0, 'ml') : createPart(convertMlToFluidOunces(ml), 1, 'oz')];
+    if (isMetric) {
+      return [createPart(ml, 0, 'ml')];
+    }
+    const fluidOunces = convertMlToFluidOunces(ml);
+    const isQuarterMultiple = roundDecimal(fluidOunces, 4) % 0.25 === 0;
+    return [createPart(fluidOunces, isQuarterMultiple ? 2 : 1, 'oz')];
   }
 
   function getMassParts(grams: number): QuantityPart[] {

@@ -68,3 +68,14 @@ export function findLatestEntry<Type extends EntryType>(
   }
   return null;
 }
+
+/** Searches the newest month first. */
+export function findEntryById(entriesByMonth: EntriesByMonth, entryId: string): Entry | null {
+  for (const monthKey of listMonthKeys(entriesByMonth).reverse()) {
+    const match = entriesByMonth[monthKey].find(entry => entry.id === entryId);
+    if (match) {
+      return match;
+    }
+  }
+  return null;
+}

@@ -1,5 +1,5 @@
 import {isOverlongSleep} from './runningSleep';
-import type {Entry, SleepEntry} from './types';
+import type {Entry, EntryDraft} from './types';
 
 export type Interval = {startMs: number; endMs: number};
 export type SleepInterval = Interval & {isNight: boolean};
@@ -8,7 +8,7 @@ const NIGHT_START_HOUR = 19;
 const NIGHT_END_HOUR = 7;
 
 /** A running sleep ends at `now`. A sleep is night sleep when its midpoint is from 19:00 to 07:00. */
-export function toSleepInterval(sleep: SleepEntry, now: Date): SleepInterval {
+export function toSleepInterval(sleep: EntryDraft<'sleep'>, now: Date): SleepInterval {
   const startMs = Date.parse(sleep.startAt);
   const endMs = sleep.endAt === null ? now.getTime() : Date.parse(sleep.endAt);
   const midpointHour = new Date((startMs + endMs) / 2).getHours();

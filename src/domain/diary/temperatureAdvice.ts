@@ -24,16 +24,20 @@ export function isFever(celsius: number): boolean {
   return roundReading(celsius) >= TEMPERATURE_THRESHOLDS_CELSIUS.fever;
 }
 
+export function isLowTemperature(celsius: number): boolean {
+  return roundReading(celsius) < TEMPERATURE_THRESHOLDS_CELSIUS.low;
+}
+
 /** Returns the advice for the baby's age at `readingTime`, or null from 36.0 to 37.9 °C. */
 export function getTemperatureAdvice(
   celsius: number,
   baby: BirthDates,
   readingTime: Date,
 ): TemperatureAdvice | null {
-  const {low, high, veryHigh} = TEMPERATURE_THRESHOLDS_CELSIUS;
+  const {high, veryHigh} = TEMPERATURE_THRESHOLDS_CELSIUS;
   const reading = roundReading(celsius);
   if (!isFever(celsius)) {
-    return reading < low ? 'low' : null;
+    return isLowTemperature(celsius) ? 'low' : null;
   }
   // The corrected age is never above the chronological age, so it gives the more cautious advice.
   const ageDays = getCorrectedAgeDays(baby, readingTime);

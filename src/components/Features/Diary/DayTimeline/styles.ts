@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  header: {gap: spacing.sm, paddingBottom: spacing.sm},
+  emptyContent: {paddingBottom: spacing.md},
+});

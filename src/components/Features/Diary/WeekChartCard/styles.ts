@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+  },
+  metric: {minWidth: 86},
+  chart: {flexGrow: 1, flexBasis: 200},
+});
