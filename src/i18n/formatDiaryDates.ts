@@ -41,13 +41,16 @@ export function formatMonth(monthKey: MonthKey): string {
   return format(parseISO(monthKey), 'MMMM yyyy');
 }
 
-/** "Just now", "1 h 5 min ago", and "3 days ago" from 24 hours. */
+/** "1 h 5 min", and whole days from 48 hours. */
+export function formatElapsedMinutes(minutes: number): string {
+  const dayCount = Math.floor(minutes / minutesInDay);
+  return dayCount < 2 ? formatDuration(minutes) : i18n.t('diary.elapsed.days', {dayCount});
+}
+
+/** "Just now", "1 h 5 min ago" or "3 days ago". */
 export function formatTimeAgo(time: Time, now: Date): string {
   const minutes = differenceInMinutes(now, time);
-  if (minutes < 1) {
-    return i18n.t('diary.elapsed.justNow');
-  }
-  return minutes < minutesInDay
-    ? i18n.t('diary.elapsed.duration', {duration: formatDuration(minutes)})
-    : i18n.t('diary.elapsed.days', {count: Math.round(minutes / minutesInDay)});
+  return minutes < 1
+    ? i18n.t('diary.elapsed.justNow')
+    : i18n.t('diary.elapsed.duration', {duration: formatElapsedMinutes(minutes)});
 }

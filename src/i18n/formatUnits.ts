@@ -6,8 +6,8 @@ import {
   convertMlToFluidOunces,
 } from '../domain/units/conversion';
 import {formatDecimal, formatFixedDecimal, roundDecimal} from '../domain/units/decimal';
+import type {UnitName} from '../domain/units/inputScales';
 import {i18n} from '.';
-import type diary from './en/diary';
 import {joinQuantityParts, type QuantityPart} from './formatDuration';
 
 export type UnitFormat = {
@@ -39,7 +39,7 @@ export function createUnitFormat(units: Units, decimalSeparator: string): UnitFo
   function createPart(
     value: number,
     maxFractionDigits: number,
-    unit: keyof typeof diary.units,
+    unit: UnitName,
   ): QuantityPart {
     return {value: formatNumber(value, maxFractionDigits), unit: i18n.t(`diary.units.${unit}`)};
   }

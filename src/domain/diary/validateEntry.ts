@@ -31,7 +31,7 @@ export type EntryError =
   | 'noteTooLong';
 
 /** A null `value` is an omitted optional amount. NaN is out of range. */
-function isInRange(value: number | null, {min, max}: Range): boolean {
+export function isInRange(value: number | null, {min, max}: Range): boolean {
   return value === null || (value >= min - RANGE_TOLERANCE && value <= max + RANGE_TOLERANCE);
 }
 

@@ -43,8 +43,7 @@ export default {
     now: 'Now',
     justNow: 'Just now',
     duration: '{{duration}} ago',
-    days_one: '{{count}} day ago',
-    days_other: '{{count}} days ago',
+    days: '{{dayCount}} days',
   },
   totals: {sleep: 'Sleep', feeds: 'Feeds', volume: 'Feed volume', diapers: 'Diapers'},
   day: {

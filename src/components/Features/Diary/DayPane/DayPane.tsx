@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useRunningTimers} from '../../../../hooks/useRunningTimers';
 import {useSelectedDate} from '../../../../hooks/useSelectedDate';
-import {useAppSelector} from '../../../../hooks/useStore';
-import {selectFeedTimer, selectRunningSleep} from '../../../../redux/selectors/diarySelectors';
 import DateSwitcher from '../DateSwitcher';
 import DayTimeline from '../DayTimeline';
 import FeedTimerBanner from '../FeedTimerBanner';
@@ -13,10 +11,8 @@ import {styles} from './styles';
 
 /** The active baby's day. It scrolls by itself, so its parent must have a bounded height. */
 export default function DayPane(): ReactElement {
-  const {date} = useSelectedDate();
-  const babyId = useActiveBaby().id;
-  const runningSleep = useAppSelector(state => selectRunningSleep(state, babyId));
-  const feedTimer = useAppSelector(state => selectFeedTimer(state, babyId));
+  const {date, isToday} = useSelectedDate();
+  const {runningSleep, feedTimer} = useRunningTimers();
   return (
     <View style={styles.fill}>
       <DateSwitcher period="day" />
@@ -26,7 +22,7 @@ export default function DayPane(): ReactElement {
       <View style={styles.actions}>
         {runningSleep && <SleepTimerBanner sleep={runningSleep} />}
         {feedTimer && <FeedTimerBanner timer={feedTimer} />}
-        <QuickLogBar date={date} />
+        <QuickLogBar date={isToday ? undefined : date} />
       </View>
     </View>
   );

@@ -14,8 +14,8 @@ import {entryIcons} from '../EntryIcon';
 import {styles} from './styles';
 
 type Props = {
-  /** The date of an entry that the add button creates. The other buttons log for today. */
-  date: CalendarDate;
+  /** A past date for the add button's entry. The other buttons always log for today. */
+  date?: CalendarDate;
 };
 
 const QUICK_TYPES = ['sleep', 'feed', 'diaper'] as const;

@@ -22,7 +22,7 @@ export default function WeekPane(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isTwoPane} = useLayout();
-  const {date, now} = useSelectedDate();
+  const {date, isToday, now} = useSelectedDate();
   const week = useDiaryQuery((entriesByMonth, babyId) =>
     computeWeekSummary(entriesByMonth, babyId, date, now),
   );
@@ -46,7 +46,7 @@ export default function WeekPane(): ReactElement {
           <Button
             icon={PlusIcon}
             label={t('diary.add.open')}
-            onPress={() => navigation.navigate(routes.ADD_ENTRY, {date})}
+            onPress={() => navigation.navigate(routes.ADD_ENTRY, isToday ? undefined : {date})}
           />
         )}
       </FormScrollView>

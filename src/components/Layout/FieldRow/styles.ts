@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  cell: {flexGrow: 1, flexShrink: 1},
+});
