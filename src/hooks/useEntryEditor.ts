@@ -46,7 +46,9 @@ export function useEntryEditor(target: EditorTarget): EntryEditorState {
   const {form, feedTimer} = useEntryForm(initialDraft, runningTimer);
 
   function closeEditor(outcome: 'saved' | 'deleted'): void {
-    showToast({message: t(`diary.toasts.${outcome}`, {type: t(`diary.types.${initialDraft.type}`)})});
+    showToast({
+      message: t(`diary.toasts.${outcome}`, {type: t(`diary.types.${initialDraft.type}`)}),
+    });
     closeScreen();
   }
 

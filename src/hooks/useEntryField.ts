@@ -8,7 +8,9 @@ import {useUnitFormat} from './useUnitFormat';
 export type EntryField<Value> = {value: Value; error?: string; onChange: (value: Value) => void};
 
 /** One field of the enclosing entry editor, with its error as text. */
-export function useEntryField<Name extends keyof EntryForm>(name: Name): EntryField<EntryForm[Name]> {
+export function useEntryField<Name extends keyof EntryForm>(
+  name: Name,
+): EntryField<EntryForm[Name]> {
   const unitFormat = useUnitFormat();
   const {formatTime} = useTimeFormat();
   const {getValues} = useFormContext<EntryForm>();

@@ -1,7 +1,11 @@
 import {useEffect} from 'react';
 import {type ResolverResult, useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import {type EntryForm, toEntryForm} from '../domain/diary/form/entryForm';
-import {ERROR_FIELDS, parseEntryForm, parseFeedTimerForm} from '../domain/diary/form/parseEntryForm';
+import {
+  ERROR_FIELDS,
+  parseEntryForm,
+  parseFeedTimerForm,
+} from '../domain/diary/form/parseEntryForm';
 import type {EntryDraft, FeedTimer} from '../domain/diary/types';
 import {useUnitFormat} from './useUnitFormat';
 
@@ -12,7 +16,10 @@ export type EntryFormState = {
 };
 
 /** The form of an entry editor. `runningTimer` is the feed timer that a new breast feed would stop. */
-export function useEntryForm(initialDraft: EntryDraft, runningTimer: FeedTimer | null): EntryFormState {
+export function useEntryForm(
+  initialDraft: EntryDraft,
+  runningTimer: FeedTimer | null,
+): EntryFormState {
   const notation = useUnitFormat();
 
   function getFeedTimer(method: EntryForm['method']): FeedTimer | null {
@@ -27,7 +34,10 @@ export function useEntryForm(initialDraft: EntryDraft, runningTimer: FeedTimer |
     if (errors.length === 0) {
       return {values: draft, errors: {}};
     }
-    return {values: {}, errors: Object.fromEntries(errors.map(type => [ERROR_FIELDS[type], {type}]))};
+    return {
+      values: {},
+      errors: Object.fromEntries(errors.map(type => [ERROR_FIELDS[type], {type}])),
+    };
   }
 
   const form = useForm<EntryForm, unknown, EntryDraft>({
@@ -38,12 +48,16 @@ export function useEntryForm(initialDraft: EntryDraft, runningTimer: FeedTimer |
   const feedTimer = getFeedTimer(useWatch({control, name: 'method'}));
 
   const defaultStartAt = feedTimer?.startAt ?? initialDraft.startAt;
-  useEffect(() => resetField('startAt', {defaultValue: defaultStartAt}), [defaultStartAt, resetField]);
+  useEffect(
+    () => resetField('startAt', {defaultValue: defaultStartAt}),
+    [defaultStartAt, resetField],
+  );
 
   // Rules span fields, as when a new start fixes the end, so any change validates the whole form.
   const {isSubmitted} = form.formState;
   useEffect(
-    () => (isSubmitted ? subscribe({formState: {values: true}, callback: () => trigger()}) : undefined),
+    () =>
+      isSubmitted ? subscribe({formState: {values: true}, callback: () => trigger()}) : undefined,
     [isSubmitted, subscribe, trigger],
   );
 

@@ -1,7 +1,12 @@
 import {secondsInMinute} from 'date-fns/constants';
 import {SIDE_SECONDS_RANGE} from '../domain/diary/form/numberFields';
 import type {EntryFormError} from '../domain/diary/form/parseEntryForm';
-import {ENTRY_RANGES, MAX_NOTE_LENGTH, MAX_SLEEP_HOURS, type Range} from '../domain/diary/validateEntry';
+import {
+  ENTRY_RANGES,
+  MAX_NOTE_LENGTH,
+  MAX_SLEEP_HOURS,
+  type Range,
+} from '../domain/diary/validateEntry';
 import {i18n} from '.';
 import type {UnitFormat} from './formatUnits';
 
@@ -10,7 +15,11 @@ function formatRangeError({min, max}: Range, formatValue: (value: number) => str
 }
 
 /** Ranges are given in the user's units. `startTime` is the entry's formatted start. */
-export function formatEntryError(error: EntryFormError, unitFormat: UnitFormat, startTime: string): string {
+export function formatEntryError(
+  error: EntryFormError,
+  unitFormat: UnitFormat,
+  startTime: string,
+): string {
   switch (error) {
     case 'amountMlOutOfRange':
       return formatRangeError(ENTRY_RANGES.amountMl, unitFormat.formatVolume);
@@ -24,6 +33,10 @@ export function formatEntryError(error: EntryFormError, unitFormat: UnitFormat, 
     case 'rightMinutesOutOfRange':
       return formatRangeError(SIDE_SECONDS_RANGE, seconds => String(seconds / secondsInMinute));
     default:
-      return i18n.t(`diary.errors.${error}`, {start: startTime, hours: MAX_SLEEP_HOURS, maxLength: MAX_NOTE_LENGTH});
+      return i18n.t(`diary.errors.${error}`, {
+        start: startTime,
+        hours: MAX_SLEEP_HOURS,
+        maxLength: MAX_NOTE_LENGTH,
+      });
   }
 }

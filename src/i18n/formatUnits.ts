@@ -36,11 +36,7 @@ export function createUnitFormat(units: Units, decimalSeparator: string): UnitFo
     return formatDecimal(value, maxFractionDigits, decimalSeparator);
   }
 
-  function createPart(
-    value: number,
-    maxFractionDigits: number,
-    unit: UnitName,
-  ): QuantityPart {
+  function createPart(value: number, maxFractionDigits: number, unit: UnitName): QuantityPart {
     return {value: formatNumber(value, maxFractionDigits), unit: i18n.t(`diary.units.${unit}`)};
   }
 

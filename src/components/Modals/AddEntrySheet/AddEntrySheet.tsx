@@ -22,7 +22,16 @@ import {styles} from './styles';
 
 type TypeOption = {type: EditableEntryType; lastAt: Instant | null};
 
-const TYPES: EditableEntryType[] = ['sleep', 'feed', 'diaper', 'solids', 'temperature', 'weight', 'medicine', 'pumping'];
+const TYPES: EditableEntryType[] = [
+  'sleep',
+  'feed',
+  'diaper',
+  'solids',
+  'temperature',
+  'weight',
+  'medicine',
+  'pumping',
+];
 
 function listTypeOptions(entriesByMonth: EntriesByMonth, babyId: string): TypeOption[] {
   return TYPES.map(type => ({type, lastAt: findLastEventTime(entriesByMonth, babyId, type)}));

@@ -11,7 +11,10 @@ import type {RootState} from '../../../redux/types';
 import EntryEditor from '../../Features/Diary/Editor/EntryEditor';
 import BottomSheet from '../BottomSheet';
 
-function findEditorTarget(state: RootState, params: StackParamList['EntryEditor']): EditorTarget | null {
+function findEditorTarget(
+  state: RootState,
+  params: StackParamList['EntryEditor'],
+): EditorTarget | null {
   const entriesByMonth = selectEntriesByMonth(state);
   if ('entryId' in params) {
     const entry = findEntryById(entriesByMonth, params.entryId);
@@ -27,6 +30,13 @@ export default function EntryEditorSheet({route}: ScreenProps<'EntryEditor'>): R
   const {t} = useTranslation();
   const store = useAppStore();
   // The target is read once, so the sheet keeps its content while it closes after a deletion.
-  const target = useMemo(() => findEditorTarget(store.getState(), route.params), [store, route.params]);
-  return target ? <EntryEditor key={target.entry?.id} target={target} /> : <BottomSheet title={t('diary.editor.missing')} />;
+  const target = useMemo(
+    () => findEditorTarget(store.getState(), route.params),
+    [store, route.params],
+  );
+  return target ? (
+    <EntryEditor key={target.entry?.id} target={target} />
+  ) : (
+    <BottomSheet title={t('diary.editor.missing')} />
+  );
 }

@@ -27,12 +27,18 @@ export default function QuickLogSheet({route}: ScreenProps<'QuickLog'>): ReactEl
   const replaceWithEditor = useReplaceWithEditor();
   const {logBottle, logDiaper, startFeedTimer} = useQuickLog(useCloseScreen());
   const [minutesAgo, setMinutesAgo] = useState(0);
-  const lastAt = useDiaryQuery((entriesByMonth, babyId) => findLastEventTime(entriesByMonth, babyId, type));
-  const lastEvent = lastAt && t(`diary.quickLog.last.${type}`, {elapsed: formatTimeAgo(lastAt, now)});
+  const lastAt = useDiaryQuery((entriesByMonth, babyId) =>
+    findLastEventTime(entriesByMonth, babyId, type),
+  );
+  const lastEvent =
+    lastAt && t(`diary.quickLog.last.${type}`, {elapsed: formatTimeAgo(lastAt, now)});
   const getTime = (): Date => subMinutes(new Date(), minutesAgo);
 
   return (
-    <BottomSheet title={t(`diary.types.${type}`)} subtitle={joinDetails([ownerName, lastEvent])} leading={<EntryIcon type={type} />}>
+    <BottomSheet
+      title={t(`diary.types.${type}`)}
+      subtitle={joinDetails([ownerName, lastEvent])}
+      leading={<EntryIcon type={type} />}>
       <BackdateChips minutesAgo={minutesAgo} onChange={setMinutesAgo} />
       {type === 'diaper' ? (
         <DiaperKindTiles onPress={kind => logDiaper(kind, getTime())} />
@@ -42,7 +48,11 @@ export default function QuickLogSheet({route}: ScreenProps<'QuickLog'>): ReactEl
           onRepeatBottle={amountMl => logBottle(amountMl, getTime())}
         />
       )}
-      <Button variant="text" label={t('diary.quickLog.details')} onPress={() => replaceWithEditor({type})} />
+      <Button
+        variant="text"
+        label={t('diary.quickLog.details')}
+        onPress={() => replaceWithEditor({type})}
+      />
     </BottomSheet>
   );
 }

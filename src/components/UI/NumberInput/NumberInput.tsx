@@ -19,14 +19,29 @@ const MAX_LENGTH = 7;
 const MAX_FONT_SCALES = {regular: 1.6, display: 1.1};
 
 /** A typeable number, centred together with its unit. */
-export default function NumberInput({label, text, unit, size, onChangeText, onFocusChange}: Props): ReactElement {
+export default function NumberInput({
+  label,
+  text,
+  unit,
+  size,
+  onChangeText,
+  onFocusChange,
+}: Props): ReactElement {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const isDisplay = size === 'display';
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.row}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={styles.row}>
       <View style={styles.number}>
         {/* This invisible copy gives the input the width of its text. */}
-        <Text aria-hidden variant={isDisplay ? 'display' : 'title2'} maxFontSizeMultiplier={MAX_FONT_SCALES[size]} style={[styles[size], styles.sizer]}>
+        <Text
+          aria-hidden
+          variant={isDisplay ? 'display' : 'title2'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
+          style={[styles[size], styles.sizer]}>
           {text || PLACEHOLDER}
         </Text>
         <TextInput

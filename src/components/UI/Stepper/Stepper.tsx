@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {sizes} from '../../../theme';
-import Field, {type FieldProps} from '../Field';
+import Field, {type FieldProps} from '../Field/Field';
 import FieldBox from '../FieldBox';
 import IconButton from '../IconButton';
 import NumberInput from '../NumberInput';
@@ -56,16 +56,35 @@ export default function Stepper({
 
   const controls = (
     <>
-      <IconButton {...BUTTON_PROPS[size]} icon={MinusIcon} label={t('diary.editor.decrease', {label})} onPress={() => stepValue(-1)} />
-      <NumberInput label={label} text={text} unit={unit} size={size} onChangeText={onChangeText} onFocusChange={setIsFocused} />
-      <IconButton {...BUTTON_PROPS[size]} icon={PlusIcon} label={t('diary.editor.increase', {label})} onPress={() => stepValue(1)} />
+      <IconButton
+        {...BUTTON_PROPS[size]}
+        icon={MinusIcon}
+        label={t('diary.editor.decrease', {label})}
+        onPress={() => stepValue(-1)}
+      />
+      <NumberInput
+        label={label}
+        text={text}
+        unit={unit}
+        size={size}
+        onChangeText={onChangeText}
+        onFocusChange={setIsFocused}
+      />
+      <IconButton
+        {...BUTTON_PROPS[size]}
+        icon={PlusIcon}
+        label={t('diary.editor.increase', {label})}
+        onPress={() => stepValue(1)}
+      />
     </>
   );
 
   return (
     <Field {...fieldProps} isLabelHidden={isDisplay}>
       {isDisplay ? (
-        <View style={[styles.displayRow, isFocused && styles.focused, hasError && styles.invalid]}>{controls}</View>
+        <View style={[styles.displayRow, isFocused && styles.focused, hasError && styles.invalid]}>
+          {controls}
+        </View>
       ) : (
         <FieldBox isFocused={isFocused} isInvalid={hasError} style={styles.box}>
           {controls}

@@ -2,7 +2,12 @@ import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {convertPoundsToKg} from '../../units/conversion';
 import type {EntryDraft} from '../types';
 import {type EntryForm, toEntryForm} from './entryForm';
-import {formatFieldValue, type Notation, type NumberFieldName, parseFieldText} from './numberFields';
+import {
+  formatFieldValue,
+  type Notation,
+  type NumberFieldName,
+  parseFieldText,
+} from './numberFields';
 
 type FeedDraft = EntryDraft<'feed'>;
 
@@ -54,9 +59,13 @@ function applyFeedFields(feed: FeedDraft, form: EntryForm, notation: Notation): 
     side: isBreast ? form.side : null,
     amountMl: readNumber(form, 'volume', feed.amountMl, notation),
     leftDurationSeconds:
-      isBreast && form.side !== 'right' ? readNumber(form, 'leftMinutes', feed.leftDurationSeconds, notation) : null,
+      isBreast && form.side !== 'right'
+        ? readNumber(form, 'leftMinutes', feed.leftDurationSeconds, notation)
+        : null,
     rightDurationSeconds:
-      isBreast && form.side !== 'left' ? readNumber(form, 'rightMinutes', feed.rightDurationSeconds, notation) : null,
+      isBreast && form.side !== 'left'
+        ? readNumber(form, 'rightMinutes', feed.rightDurationSeconds, notation)
+        : null,
   };
 }
 
@@ -70,7 +79,11 @@ export function applyEntryForm(base: EntryDraft, form: EntryForm, notation: Nota
       return hasSameTimes ? feed : trimSideDurations(feed);
     }
     case 'pumping':
-      return {...draft, side: form.side, amountMl: readNumber(form, 'volume', draft.amountMl, notation)};
+      return {
+        ...draft,
+        side: form.side,
+        amountMl: readNumber(form, 'volume', draft.amountMl, notation),
+      };
     case 'diaper':
       return {...draft, kind: form.kind};
     case 'solids':

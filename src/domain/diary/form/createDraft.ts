@@ -24,13 +24,16 @@ export function createDraft(
   {type, date, method}: NewEntryOptions,
   now: Date,
 ): EntryDraft {
-  const start = date ? set(getDayStart(date), {hours: now.getHours(), minutes: now.getMinutes()}) : now;
+  const start = date
+    ? set(getDayStart(date), {hours: now.getHours(), minutes: now.getMinutes()})
+    : now;
   const base = {startAt: start.toISOString(), endAt: null, note: null};
   switch (type) {
     case 'sleep':
       return {...base, type};
     case 'feed': {
-      const feedMethod = method ?? findLatestEntry(entriesByMonth, babyId, type)?.method ?? 'breast';
+      const feedMethod =
+        method ?? findLatestEntry(entriesByMonth, babyId, type)?.method ?? 'breast';
       const isBreast = feedMethod === 'breast';
       return {
         ...base,

@@ -12,14 +12,26 @@ export type Notation = {units: Units; decimalSeparator: string};
 type NumberField = {range: Range; scale: InputScale; imperialScale?: InputScale};
 
 export type NumberFieldName =
-  | 'volume' | 'mass' | 'temperature' | 'kg' | 'pounds' | 'ounces' | 'leftMinutes' | 'rightMinutes';
+  'volume' | 'mass' | 'temperature' | 'kg' | 'pounds' | 'ounces' | 'leftMinutes' | 'rightMinutes';
 
 export const SIDE_SECONDS_RANGE: Range = {min: 0, max: MAX_FEED_TIMER_HOURS * secondsInHour};
 
 const NUMBER_FIELDS: Record<NumberFieldName, NumberField> = {
-  volume: {range: ENTRY_RANGES.amountMl, scale: inputScales.ml, imperialScale: inputScales.fluidOunces},
-  mass: {range: ENTRY_RANGES.amountG, scale: inputScales.grams, imperialScale: inputScales.foodOunces},
-  temperature: {range: ENTRY_RANGES.celsius, scale: inputScales.celsius, imperialScale: inputScales.fahrenheit},
+  volume: {
+    range: ENTRY_RANGES.amountMl,
+    scale: inputScales.ml,
+    imperialScale: inputScales.fluidOunces,
+  },
+  mass: {
+    range: ENTRY_RANGES.amountG,
+    scale: inputScales.grams,
+    imperialScale: inputScales.foodOunces,
+  },
+  temperature: {
+    range: ENTRY_RANGES.celsius,
+    scale: inputScales.celsius,
+    imperialScale: inputScales.fahrenheit,
+  },
   kg: {range: ENTRY_RANGES.kg, scale: inputScales.kg},
   pounds: {range: {min: 2, max: 44}, scale: inputScales.pounds},
   ounces: {range: {min: 0, max: 15}, scale: inputScales.ounces},

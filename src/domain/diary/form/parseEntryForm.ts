@@ -5,7 +5,8 @@ import {applyEntryForm} from './applyEntryForm';
 import {type EntryForm, toEntryForm} from './entryForm';
 import {type Notation, SIDE_SECONDS_RANGE} from './numberFields';
 
-export type EntryFormError = EntryError | 'endMissing' | 'leftMinutesOutOfRange' | 'rightMinutesOutOfRange';
+export type EntryFormError =
+  EntryError | 'endMissing' | 'leftMinutesOutOfRange' | 'rightMinutesOutOfRange';
 
 /** `draft` can be saved only when `errors` is empty. */
 export type ParsedEntryForm = {draft: EntryDraft; errors: EntryFormError[]};
@@ -29,12 +30,17 @@ export const ERROR_FIELDS: Record<EntryFormError, keyof EntryForm> = {
 };
 
 function listSideErrors(feed: EntryDraft<'feed'>): EntryFormError[] {
-  return BREAST_SIDES.filter(side => !isInRange(feed[`${side}DurationSeconds`], SIDE_SECONDS_RANGE)).map(
-    side => `${side}MinutesOutOfRange` as const,
-  );
+  return BREAST_SIDES.filter(
+    side => !isInRange(feed[`${side}DurationSeconds`], SIDE_SECONDS_RANGE),
+  ).map(side => `${side}MinutesOutOfRange` as const);
 }
 
-export function parseEntryForm(base: EntryDraft, form: EntryForm, notation: Notation, now: Date): ParsedEntryForm {
+export function parseEntryForm(
+  base: EntryDraft,
+  form: EntryForm,
+  notation: Notation,
+  now: Date,
+): ParsedEntryForm {
   const draft = applyEntryForm(base, form, notation);
   const errors = validateEntry(draft, now).map(error =>
     error === 'sleepTooLong' && draft.endAt === null ? 'endMissing' : error,
@@ -43,12 +49,23 @@ export function parseEntryForm(base: EntryDraft, form: EntryForm, notation: Nota
 }
 
 /** The sides come from `timer`. Without an end the feed ends at `now`, unless the timer is overlong. */
-export function parseFeedTimerForm(timer: FeedTimer, form: EntryForm, notation: Notation, now: Date): ParsedEntryForm {
+export function parseFeedTimerForm(
+  timer: FeedTimer,
+  form: EntryForm,
+  notation: Notation,
+  now: Date,
+): ParsedEntryForm {
   const base = toFeedDraft(timer, now);
   if (form.endAt === null && isOverlongFeedTimer(timer, now)) {
     return {draft: base, errors: ['endMissing']};
   }
   const {startAt, endAt, note, volume} = form;
-  const timedForm = {...toEntryForm(base, notation), startAt, endAt: endAt ?? base.endAt, note, volume};
+  const timedForm = {
+    ...toEntryForm(base, notation),
+    startAt,
+    endAt: endAt ?? base.endAt,
+    note,
+    volume,
+  };
   return parseEntryForm(base, timedForm, notation, now);
 }

@@ -11,7 +11,17 @@ export default function BackdateChips({minutesAgo, onChange}: Props): ReactEleme
   const {t} = useTranslation();
   const options = [
     {value: 0, label: t('diary.elapsed.now')},
-    ...BACKDATE_MINUTES.map(value => ({value, label: t('diary.elapsed.duration', {duration: formatDuration(value)})})),
+    ...BACKDATE_MINUTES.map(value => ({
+      value,
+      label: t('diary.elapsed.duration', {duration: formatDuration(value)}),
+    })),
   ];
-  return <ChipGroup label={t('diary.editor.when')} options={options} value={minutesAgo} onChange={onChange} />;
+  return (
+    <ChipGroup
+      label={t('diary.editor.when')}
+      options={options}
+      value={minutesAgo}
+      onChange={onChange}
+    />
+  );
 }

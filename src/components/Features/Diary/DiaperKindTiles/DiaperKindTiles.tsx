@@ -34,7 +34,9 @@ export default function DiaperKindTiles({selectedKind, onPress}: Props): ReactEl
             <OptionTile
               key={kind}
               label={t(`diary.diaperKinds.${kind}`)}
-              icon={KIND_ICONS[kind].map((Icon, index) => <Icon key={index} size={28} color={iconColor} />)}
+              icon={KIND_ICONS[kind].map((Icon, index) => (
+                <Icon key={index} size={28} color={iconColor} />
+              ))}
               fillColor={isSelected ? entryColors.diaper : undefined}
               isSelected={isSelected}
               onPress={() => onPress(kind)}

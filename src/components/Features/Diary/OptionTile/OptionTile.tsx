@@ -15,7 +15,14 @@ type Props = {
   onPress: () => void;
 };
 
-export default function OptionTile({label, caption, icon, fillColor, isSelected, onPress}: Props): ReactElement {
+export default function OptionTile({
+  label,
+  caption,
+  icon,
+  fillColor,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}

@@ -47,7 +47,11 @@ export default function QuickFeedTiles({onStartSide, onRepeatBottle}: Props): Re
         label={t('diary.methods.bottle')}
         caption={lastAmountMl ? formatVolume(lastAmountMl) : t('diary.quickLog.chooseAmount')}
         icon={<BottleIcon size={28} color={entryColors.feed} />}
-        onPress={() => lastAmountMl ? onRepeatBottle(lastAmountMl) : replaceWithEditor({type: 'feed', method: 'bottle'})}
+        onPress={() =>
+          lastAmountMl
+            ? onRepeatBottle(lastAmountMl)
+            : replaceWithEditor({type: 'feed', method: 'bottle'})
+        }
       />
     </FieldRow>
   );

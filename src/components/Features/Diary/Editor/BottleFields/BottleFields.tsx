@@ -30,7 +30,12 @@ export default function BottleFields({editor}: Props): ReactElement {
   return (
     <>
       <NumberField name="volume" size="display" label={t('diary.editor.amount')} />
-      <ChipGroup label={t('diary.editor.usualAmounts')} options={presets} value={volume.value} onChange={volume.onChange} />
+      <ChipGroup
+        label={t('diary.editor.usualAmounts')}
+        options={presets}
+        value={volume.value}
+        onChange={volume.onChange}
+      />
       {hasEnd ? <TimeRangeFields /> : <StartTimeField />}
       {editor.isCurrent && <StartTimeChips />}
     </>

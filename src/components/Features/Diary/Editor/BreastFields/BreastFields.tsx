@@ -24,7 +24,11 @@ export default function BreastFields({editor: {feedTimer, isCurrent}}: Props): R
   const startAt = useEntryField('startAt').value;
   const endAt = useEntryField('endAt').value;
   const isTiming = feedTimer !== null && !isOverlongFeedTimer(feedTimer, now);
-  const canStartTimer = !feedTimer && isCurrent && endAt === null && differenceInHours(now, startAt) < MAX_FEED_TIMER_HOURS;
+  const canStartTimer =
+    !feedTimer &&
+    isCurrent &&
+    endAt === null &&
+    differenceInHours(now, startAt) < MAX_FEED_TIMER_HOURS;
 
   /** Correcting left to right, or the reverse, moves the duration to the new side. */
   function changeSide(newSide: Side): void {
@@ -42,8 +46,12 @@ export default function BreastFields({editor: {feedTimer, isCurrent}}: Props): R
       {(isTiming || canStartTimer) && <BreastfeedingTimer timer={feedTimer} />}
       {!feedTimer && !canStartTimer && (
         <FieldRow minCellWidth={165}>
-          {side.value !== 'right' && <NumberField name="leftMinutes" label={t('diary.editor.sideTime.left')} />}
-          {side.value !== 'left' && <NumberField name="rightMinutes" label={t('diary.editor.sideTime.right')} />}
+          {side.value !== 'right' && (
+            <NumberField name="leftMinutes" label={t('diary.editor.sideTime.left')} />
+          )}
+          {side.value !== 'left' && (
+            <NumberField name="rightMinutes" label={t('diary.editor.sideTime.right')} />
+          )}
         </FieldRow>
       )}
       <NumberField name="volume" label={t('diary.editor.amount')} hint={t('common.optional')} />

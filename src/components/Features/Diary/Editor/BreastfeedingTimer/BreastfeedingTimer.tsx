@@ -5,7 +5,11 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {findLastBreastSide, getNextSide, getSideSeconds} from '../../../../../domain/diary/feedTimer';
+import {
+  findLastBreastSide,
+  getNextSide,
+  getSideSeconds,
+} from '../../../../../domain/diary/feedTimer';
 import type {EntryForm} from '../../../../../domain/diary/form/entryForm';
 import {BREAST_SIDES, type BreastSide, type FeedTimer} from '../../../../../domain/diary/types';
 import {useActiveBaby} from '../../../../../hooks/useActiveBaby';

@@ -6,7 +6,11 @@ import {View} from 'react-native';
 import {toFeedDraft} from '../../../../../domain/diary/feedTimer';
 import type {EntryType} from '../../../../../domain/diary/types';
 import {useDiaryOwnerName} from '../../../../../hooks/useDiaryOwnerName';
-import {type EditorTarget, type EntryEditorState, useEntryEditor} from '../../../../../hooks/useEntryEditor';
+import {
+  type EditorTarget,
+  type EntryEditorState,
+  useEntryEditor,
+} from '../../../../../hooks/useEntryEditor';
 import {colors, sizes} from '../../../../../theme';
 import BottomSheet from '../../../../Modals/BottomSheet';
 import Button from '../../../../UI/Button';
@@ -57,21 +61,41 @@ export default function EntryEditor({target}: Props): ReactElement {
   const footer = (
     <View style={styles.footer}>
       {deletableDraft && (
-        <IconButton icon={TrashIcon} iconColor={colors.danger} size={sizes.control} label={t('diary.delete.open')} onPress={() => setIsConfirmingDelete(true)} />
+        <IconButton
+          icon={TrashIcon}
+          iconColor={colors.danger}
+          size={sizes.control}
+          label={t('diary.delete.open')}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
       )}
-      <Button label={t(feedTimer ? 'diary.editor.stopAndSave' : 'common.save')} isLoading={editor.isSaving} onPress={editor.saveEntry} style={styles.save} />
+      <Button
+        label={t(feedTimer ? 'diary.editor.stopAndSave' : 'common.save')}
+        isLoading={editor.isSaving}
+        onPress={editor.saveEntry}
+        style={styles.save}
+      />
     </View>
   );
 
   return (
     <FormProvider {...form}>
-      <BottomSheet title={title} subtitle={ownerName} leading={<EntryIcon type={type} />} footer={footer} hasUnsavedChanges={form.formState.isDirty}>
+      <BottomSheet
+        title={title}
+        subtitle={ownerName}
+        leading={<EntryIcon type={type} />}
+        footer={footer}
+        hasUnsavedChanges={form.formState.isDirty}>
         <OverlongTimerNotice editor={editor} onDiscard={() => setIsConfirmingDelete(true)} />
         <TypeFields editor={editor} />
         <NoteField />
       </BottomSheet>
       {isConfirmingDelete && deletableDraft && (
-        <DeleteEntryConfirmation entry={deletableDraft} onConfirm={editor.removeEntry} onClose={() => setIsConfirmingDelete(false)} />
+        <DeleteEntryConfirmation
+          entry={deletableDraft}
+          onConfirm={editor.removeEntry}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
       )}
     </FormProvider>
   );

@@ -20,7 +20,11 @@ export default function FeedFields({editor}: Props): ReactElement {
   const {t} = useTranslation();
   const {getValues, resetField} = useFormContext<EntryForm>();
   const method = useEntryField('method');
-  const lastAmountText = formatFieldValue('volume', useDiaryQuery(findLastBottleAmountMl), useUnitFormat());
+  const lastAmountText = formatFieldValue(
+    'volume',
+    useDiaryQuery(findLastBottleAmountMl),
+    useUnitFormat(),
+  );
 
   /** In a new feed, the method and its offered amount are defaults, which can be left without a question. */
   function resetMethod(newMethod: EntryForm['method']): void {
@@ -39,7 +43,11 @@ export default function FeedFields({editor}: Props): ReactElement {
         value={method.value}
         onChange={editor.entry ? method.onChange : resetMethod}
       />
-      {method.value === 'breast' ? <BreastFields editor={editor} /> : <BottleFields editor={editor} />}
+      {method.value === 'breast' ? (
+        <BreastFields editor={editor} />
+      ) : (
+        <BottleFields editor={editor} />
+      )}
     </>
   );
 }

@@ -47,7 +47,12 @@ export default function MedicineFields({editor: {entry, isCurrent}}: Props): Rea
           body={joinDetails([formatDayAndTime(previousDose.startAt), previousDose.amount])}
         />
       )}
-      <ShortTextField name="dose" label={t('diary.editor.amount')} hint={t('common.optional')} placeholder={t('diary.editor.medicineAmountPlaceholder')} />
+      <ShortTextField
+        name="dose"
+        label={t('diary.editor.amount')}
+        hint={t('common.optional')}
+        placeholder={t('diary.editor.medicineAmountPlaceholder')}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {t('diary.editor.noDoseAdvice')}
       </Text>

@@ -14,12 +14,19 @@ export default function NameField({type, label, defaultNames = []}: Props): Reac
   const {t} = useTranslation();
   const now = useNow();
   const {value, onChange} = useEntryField('name');
-  const names = useDiaryQuery((entriesByMonth, babyId) => listSuggestedNames(entriesByMonth, babyId, type, defaultNames, now));
+  const names = useDiaryQuery((entriesByMonth, babyId) =>
+    listSuggestedNames(entriesByMonth, babyId, type, defaultNames, now),
+  );
   return (
     <>
       <ShortTextField name="name" label={label} />
       {names.length > 0 && (
-        <ChipGroup label={t('diary.editor.suggestions')} options={names.map(name => ({value: name, label: name}))} value={value} onChange={onChange} />
+        <ChipGroup
+          label={t('diary.editor.suggestions')}
+          options={names.map(name => ({value: name, label: name}))}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </>
   );

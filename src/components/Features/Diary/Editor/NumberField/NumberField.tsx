@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getFieldScale, type NumberFieldName, stepFieldText} from '../../../../../domain/diary/form/numberFields';
+import {
+  getFieldScale,
+  type NumberFieldName,
+  stepFieldText,
+} from '../../../../../domain/diary/form/numberFields';
 import {useEntryField} from '../../../../../hooks/useEntryField';
 import {useUnitFormat} from '../../../../../hooks/useUnitFormat';
 import Stepper, {type StepperAppearance} from '../../../../UI/Stepper';

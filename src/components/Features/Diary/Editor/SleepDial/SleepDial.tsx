@@ -16,7 +16,12 @@ export default function SleepDial({label, parts: [firstPart, ...otherParts]}: Pr
         <Text variant="bodySmall" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
-        <Quantity size="display" isTabular align="center" parts={[{value: firstPart.value, unit: suffix}]} />
+        <Quantity
+          size="display"
+          isTabular
+          align="center"
+          parts={[{value: firstPart.value, unit: suffix}]}
+        />
       </View>
     </View>
   );

@@ -2,7 +2,12 @@ import {StyleSheet} from 'react-native';
 import {colors, entryColors, radii, spacing} from '../../../../../theme';
 
 export const styles = StyleSheet.create({
-  halo: {alignSelf: 'center', padding: spacing.md, borderRadius: radii.full, backgroundColor: colors.ringFill},
+  halo: {
+    alignSelf: 'center',
+    padding: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.ringFill,
+  },
   dial: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -22,7 +22,8 @@ export default function SleepFields({editor}: Props): ReactElement {
   const now = useNow();
   const startAt = useEntryField('startAt').value;
   const {value: endAt, onChange: setEndAt} = useEntryField('endAt');
-  const hasTimer = endAt === null && !isOverlongSleep({...editor.initialDraft, startAt, endAt}, now);
+  const hasTimer =
+    endAt === null && !isOverlongSleep({...editor.initialDraft, startAt, endAt}, now);
 
   async function stopTimer(): Promise<void> {
     // This button replaces Start timer, so a press in the first second is a double tap.
@@ -43,13 +44,25 @@ export default function SleepFields({editor}: Props): ReactElement {
       {hasTimer && editor.entry && (
         <>
           <RunningSleepDial startAt={startAt} />
-          <Button variant="secondary" icon={SquareIcon} isIconFilled label={t('diary.editor.stopTimer')} onPress={stopTimer} />
+          <Button
+            variant="secondary"
+            icon={SquareIcon}
+            isIconFilled
+            label={t('diary.editor.stopTimer')}
+            onPress={stopTimer}
+          />
         </>
       )}
       {hasTimer && !editor.entry && (
         <>
           <SleepDial label={t('diary.editor.notStarted')} parts={getTimerParts(0)} />
-          <Button variant="secondary" icon={PlayIcon} isIconFilled label={t('diary.editor.startTimer')} onPress={editor.startSleepTimer} />
+          <Button
+            variant="secondary"
+            icon={PlayIcon}
+            isIconFilled
+            label={t('diary.editor.startTimer')}
+            onPress={editor.startSleepTimer}
+          />
         </>
       )}
       <TimeRangeFields endPlaceholder={hasTimer ? t('diary.timeline.stillAsleep') : undefined} />

@@ -10,10 +10,18 @@ export default function SolidsFields(): ReactElement {
   const {t} = useTranslation();
   return (
     <>
-      <NameField type="solids" label={t('diary.editor.food')} defaultNames={t('diary.editor.commonFoods', {returnObjects: true})} />
+      <NameField
+        type="solids"
+        label={t('diary.editor.food')}
+        defaultNames={t('diary.editor.commonFoods', {returnObjects: true})}
+      />
       <NumberField name="mass" label={t('diary.editor.amount')} hint={t('common.optional')} />
       <FieldRow>
-        <ShortTextField name="reaction" label={t('diary.editor.reaction')} placeholder={t('common.optional')} />
+        <ShortTextField
+          name="reaction"
+          label={t('diary.editor.reaction')}
+          placeholder={t('common.optional')}
+        />
         <StartTimeField />
       </FieldRow>
     </>

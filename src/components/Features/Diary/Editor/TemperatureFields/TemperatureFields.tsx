@@ -21,7 +21,10 @@ export default function TemperatureFields(): ReactElement {
   return (
     <>
       <NumberField name="temperature" size="display" label={t('diary.types.temperature')} />
-      <TemperatureScale celsius={celsius} onChange={value => temperature.onChange(formatFieldValue('temperature', value, notation))} />
+      <TemperatureScale
+        celsius={celsius}
+        onChange={value => temperature.onChange(formatFieldValue('temperature', value, notation))}
+      />
       {celsius !== null && <TemperatureNotice celsius={celsius} measuredAt={startAt} />}
       <StartTimeField />
     </>

@@ -46,7 +46,11 @@ export default function TemperatureScale({celsius, onChange}: Props): ReactEleme
           ]}
         />
         {tick % TICKS_PER_DEGREE === 0 && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.label}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}>
             {formatFieldValue('temperature', tickCelsius, notation)}
           </Text>
         )}
@@ -55,7 +59,12 @@ export default function TemperatureScale({celsius, onChange}: Props): ReactEleme
   }
 
   return (
-    <View aria-hidden onStartShouldSetResponder={() => true} onResponderGrant={startDrag} onResponderMove={continueDrag} style={styles.ruler}>
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startDrag}
+      onResponderMove={continueDrag}
+      style={styles.ruler}>
       {range(centerTick - TICKS_PER_SIDE, centerTick + TICKS_PER_SIDE + 1).map(renderTick)}
     </View>
   );

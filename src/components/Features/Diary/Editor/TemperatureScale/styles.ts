@@ -7,7 +7,13 @@ const LABEL_WIDTH = 60;
 
 export const styles = StyleSheet.create({
   ruler: {flexDirection: 'row', justifyContent: 'center', height: 62, overflow: 'hidden'},
-  cell: {alignItems: 'center', justifyContent: 'center', width: TICK_SPACING, height: NEEDLE_HEIGHT, pointerEvents: 'none'},
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TICK_SPACING,
+    height: NEEDLE_HEIGHT,
+    pointerEvents: 'none',
+  },
   tick: {width: 2, height: 14, borderRadius: radii.full, backgroundColor: colors.fieldBorder},
   majorTick: {height: 26},
   feverTick: {backgroundColor: entryColors.temperature},

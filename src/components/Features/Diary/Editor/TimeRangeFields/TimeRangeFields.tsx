@@ -20,7 +20,9 @@ export default function TimeRangeFields({endPlaceholder}: Props): ReactElement {
   const canEndNow = Date.now() - Date.parse(startAt) <= MAX_SLEEP_MS;
 
   function changeEnd(time: Date): void {
-    end.onChange(resolveEndClockTime(time, new Date(startAt), MAX_SLEEP_MS, new Date()).toISOString());
+    end.onChange(
+      resolveEndClockTime(time, new Date(startAt), MAX_SLEEP_MS, new Date()).toISOString(),
+    );
   }
 
   return (

@@ -20,7 +20,12 @@ export default function WeightFields({editor}: Props): ReactElement {
   const {units, formatWeight} = useUnitFormat();
   const {error} = useEntryField('kg');
   const previousWeight = useDiaryQuery((entriesByMonth, babyId) =>
-    findLatestEntry(entriesByMonth, babyId, 'weight', ({startAt}) => startAt < editor.initialDraft.startAt),
+    findLatestEntry(
+      entriesByMonth,
+      babyId,
+      'weight',
+      ({startAt}) => startAt < editor.initialDraft.startAt,
+    ),
   );
   return (
     <>
@@ -29,8 +34,16 @@ export default function WeightFields({editor}: Props): ReactElement {
       ) : (
         <>
           <FieldRow>
-            <NumberField name="pounds" label={t('diary.editor.pounds')} isInvalid={Boolean(error)} />
-            <NumberField name="ounces" label={t('diary.editor.ounces')} isInvalid={Boolean(error)} />
+            <NumberField
+              name="pounds"
+              label={t('diary.editor.pounds')}
+              isInvalid={Boolean(error)}
+            />
+            <NumberField
+              name="ounces"
+              label={t('diary.editor.ounces')}
+              isInvalid={Boolean(error)}
+            />
           </FieldRow>
           <FieldError message={error} />
         </>
