@@ -24,11 +24,11 @@ export type NapParameters = {
 /** Selected by `tools/evaluation/tuneDiary.ts`. */
 const NAP_PARAMETERS: NapParameters = {
   clockScaleMinutes: 70,
-  recentSleepScaleMinutes: 120,
+  recentSleepScaleMinutes: 60,
   guidelineWeight: 0.5,
 };
 
-export const NAP_HISTORY_DAYS = 14;
+const HISTORY_DAYS = 14;
 const HALF_LIFE_MINUTES = 7 * minutesInDay;
 const RECENT_SLEEP_MS = 5 * millisecondsInHour;
 
@@ -40,7 +40,7 @@ const NAP_LIMITS = {firstWakeHour: 6, lastWakeHour: 15, lastStartHour: 18, maxMi
 type WakeWindow = {wakeMs: number; recentSleepMinutes: number; nextSleep: Interval};
 
 function listSleepsBefore({baby, entriesByMonth}: DiarySnapshot, time: Date): Interval[] {
-  const start = subDays(time, NAP_HISTORY_DAYS);
+  const start = subDays(time, HISTORY_DAYS);
   return listEpisodes(listEntriesInRange(entriesByMonth, baby.id, start, time), 'sleep');
 }
 

@@ -37,3 +37,12 @@ export function getSleepStatus({baby, entriesByMonth, now}: DiarySnapshot): Slee
   const maxAwakeMinutes = getSleepGuideline(baby, now).wakeMaxMin + MAX_OVERDUE_MINUTES;
   return {kind: differenceInMinutes(now, wakeTime) > maxAwakeMinutes ? 'stale' : 'awake', wakeTime};
 }
+
+/** Whether a logged sleep ends after `time`, or is running and started after it. */
+export function hasSleepAfter(snapshot: DiarySnapshot, time: Date): boolean {
+  const status = getSleepStatus({...snapshot, baby: {...snapshot.baby, lastWakeAt: null}});
+  if (status.kind === 'unlogged') {
+    return false;
+  }
+  return ('entry' in status ? new Date(status.entry.startAt) : status.wakeTime) > time;
+}

@@ -10,6 +10,7 @@ import {
   ELAPSED_MINUTES_RANGES,
   estimateNeedRates,
   type KernelParameters,
+  type NeedHistory,
 } from './estimateNeedRates';
 import {getElapsedTimes} from './getElapsedTimes';
 import {
@@ -32,7 +33,7 @@ const DIARY_PARAMETERS: DiaryParameters = {
   ownBandwidth: 0.25,
   sharedBandwidth: 0.8,
   clockConcentration: 1,
-  priorMinutes: 45,
+  priorMinutes: 60,
   diaperFactor: 1.5,
 };
 
@@ -54,6 +55,8 @@ const BASE_WEIGHTS: ReasonWeights = {
 };
 
 const TYPICAL_DIAPER_MINUTES = 180;
+/** Many parents log only some diapers, so after this many usual intervals one is probably missing. */
+const STALE_DIAPER_RATIO = 3;
 
 function getTypicalFeedMinutes(ageWeeks: number): number {
   if (ageWeeks < 4) {
@@ -97,35 +100,41 @@ function getUsableMinutes(need: Need, elapsed: ElapsedTime): number | null {
   return isUsable ? elapsed.minutes : null;
 }
 
-/** Weighs the time since each logged need against this baby's own rhythm. */
-export function computeDiaryTerm(
-  snapshot: CareSnapshot,
-  parameters = DIARY_PARAMETERS,
-): {weights: ReasonWeights; evidence: NeedEvidence[]} {
+function listNeedHistories(snapshot: CareSnapshot): NeedHistory[] {
   const {baby, entriesByMonth, now} = snapshot;
   const entries = listEntriesInRange(entriesByMonth, baby.id, subDays(now, HISTORY_DAYS), now);
   const elapsedTimes = getElapsedTimes(snapshot);
-
-  const histories = NEEDS.flatMap(need => {
+  return NEEDS.flatMap(need => {
     const elapsedMinutes = getUsableMinutes(need, elapsedTimes[need]);
     if (elapsedMinutes === null) {
       return [];
     }
     const episodes = listEpisodes(entries, need);
-    const usual = getUsualInterval(need, episodes, snapshot);
-    const overdueRatio = Math.min(elapsedMinutes / usual.usualMinutes, MAX_OVERDUE_RATIO);
-    const priorRate = (PRIOR_FACTORS[need] * overdueRatio) / MINUTES_PER_DUE_EVENT;
-    return [{need, elapsedMinutes, episodes, priorRate, usual}];
+    const evidence = {need, elapsedMinutes, ...getUsualInterval(need, episodes, snapshot)};
+    const overdueRatio = elapsedMinutes / evidence.usualMinutes;
+    if (need === 'diaper' && overdueRatio > STALE_DIAPER_RATIO) {
+      return [];
+    }
+    const priorWeight = PRIOR_FACTORS[need] * Math.min(overdueRatio, MAX_OVERDUE_RATIO);
+    return [{evidence, episodes, priorRate: priorWeight / MINUTES_PER_DUE_EVENT}];
   });
+}
+
+/** Weighs the time since each logged need against this baby's own rhythm. */
+export function computeDiaryTerm(
+  snapshot: CareSnapshot,
+  parameters = DIARY_PARAMETERS,
+): {weights: ReasonWeights; evidence: NeedEvidence[]} {
+  const histories = listNeedHistories(snapshot);
+  // A need that is rarely logged keeps its prior. Matching on it would discard most of the history.
+  const denseHistories = histories.filter(({evidence}) => evidence.usualSource === 'baby');
+  const rates = estimateNeedRates(denseHistories, snapshot.now, parameters);
 
   const weights = {...BASE_WEIGHTS};
-  estimateNeedRates(histories, now, parameters).forEach((rate, index) => {
-    const {need} = histories[index];
-    const factor = need === 'diaper' ? parameters.diaperFactor : 1;
-    weights[REASON_BY_NEED[need]] = factor * rate * MINUTES_PER_DUE_EVENT;
-  });
-  return {
-    weights,
-    evidence: histories.map(({need, elapsedMinutes, usual}) => ({need, elapsedMinutes, ...usual})),
-  };
+  for (const {evidence, priorRate} of histories) {
+    const factor = evidence.need === 'diaper' ? parameters.diaperFactor : 1;
+    const rate = rates[evidence.need] ?? priorRate;
+    weights[REASON_BY_NEED[evidence.need]] = factor * rate * MINUTES_PER_DUE_EVENT;
+  }
+  return {weights, evidence: histories.map(history => history.evidence)};
 }

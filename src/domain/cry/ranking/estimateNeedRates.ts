@@ -3,12 +3,11 @@ import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {Interval} from '../../diary/sleepIntervals';
 import {getMinutesBetween, MAX_WAKE_WINDOW_MINUTES} from '../../sleep/episodes';
 import {MAX_CARE_INTERVAL_MINUTES} from './getElapsedTimes';
-import type {Need} from './types';
+import type {Need, NeedEvidence} from './types';
 
 export type NeedHistory = {
-  need: Need;
+  evidence: NeedEvidence;
   episodes: Interval[];
-  elapsedMinutes: number;
   /** Events per minute to assume where the history holds no similar moment. */
   priorRate: number;
 };
@@ -37,9 +36,8 @@ export const ELAPSED_MINUTES_RANGES: Record<Need, {min: number; max: number}> = 
 const SAMPLE_MINUTES = 5;
 
 /** Returns ln(past elapsed time / current one)² at each of the ascending `timesMs`, or Infinity. */
-function listSquaredDistances(history: NeedHistory, timesMs: number[]): number[] {
-  const {episodes} = history;
-  const limits = ELAPSED_MINUTES_RANGES[history.need];
+function listSquaredDistances({evidence, episodes}: NeedHistory, timesMs: number[]): number[] {
+  const limits = ELAPSED_MINUTES_RANGES[evidence.need];
   let nextIndex = 0;
   let lastEndMs = -Infinity;
   return timesMs.map(timeMs => {
@@ -51,7 +49,7 @@ function listSquaredDistances(history: NeedHistory, timesMs: number[]): number[]
     if (pastMinutes < limits.min || pastMinutes > limits.max) {
       return Infinity;
     }
-    const distance = Math.log(pastMinutes / history.elapsedMinutes);
+    const distance = Math.log(pastMinutes / Math.max(evidence.elapsedMinutes, 1));
     return distance * distance;
   });
 }
@@ -88,18 +86,20 @@ export function estimateNeedRates(
   histories: NeedHistory[],
   now: Date,
   parameters: KernelParameters,
-): number[] {
+): Partial<Record<Need, number>> {
   const nowMs = now.getTime();
   const firstMs = min(histories, ({episodes}) => episodes[0]?.startMs) ?? nowMs;
   const stepMs = SAMPLE_MINUTES * millisecondsInMinute;
   const sampleTimesMs = range(firstMs + stepMs / 2, nowMs, stepMs);
   const sampleCounts = sumWeights(histories, sampleTimesMs, nowMs, parameters);
 
-  return histories.map(({episodes, priorRate}, index) => {
+  const rates = histories.map(({evidence, episodes, priorRate}, index) => {
     const eventTimesMs = episodes.map(episode => episode.startMs);
     const eventCount = sumWeights(histories, eventTimesMs, nowMs, parameters)[index];
     const exposureMinutes = sampleCounts[index] * SAMPLE_MINUTES;
     const {priorMinutes} = parameters;
-    return (eventCount + priorMinutes * priorRate) / (exposureMinutes + priorMinutes);
+    const rate = (eventCount + priorMinutes * priorRate) / (exposureMinutes + priorMinutes);
+    return [evidence.need, rate];
   });
+  return Object.fromEntries(rates);
 }
