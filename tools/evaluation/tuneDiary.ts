@@ -98,9 +98,9 @@ function tuneDiaryModels(directory: string): void {
   });
 }
 
-const [directory] = process.argv.slice(2);
-if (directory) {
-  tuneDiaryModels(directory);
+const [directoryArgument] = process.argv.slice(2);
+if (directoryArgument) {
+  tuneDiaryModels(directoryArgument);
 } else {
   console.error('Usage: npx tsx tools/evaluation/tuneDiary.ts <diary_directory>');
   process.exitCode = 2;

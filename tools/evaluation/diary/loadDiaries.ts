@@ -26,7 +26,7 @@ const BIRTH_AT = '2024-01-01T00:00:00.000Z';
 export const BIRTH_MS = Date.parse(BIRTH_AT);
 const END_MS = BIRTH_MS + 365 * millisecondsInDay;
 
-const BABY: BabyProfile = {
+export const BABY: BabyProfile = {
   id: 'baby',
   name: null,
   birthDate: '2024-01-01',
@@ -76,7 +76,7 @@ function listEvents(rows: Rows, need: Need): Interval[] {
   return need === 'sleep' ? episodes : episodes.map(({startMs}) => ({startMs, endMs: startMs}));
 }
 
-function buildEntry(need: Need, {startMs, endMs}: Interval): Entry {
+export function buildEntry(need: Need, {startMs, endMs}: Interval): Entry {
   const startAt = new Date(startMs).toISOString();
   return {
     ...ENTRY_DETAILS[need],
