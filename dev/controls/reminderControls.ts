@@ -1,3 +1,10 @@
-import type {Control} from './createControl';
+import {type Control, createControl} from './createControl';
 
-export const reminderControls: Control[] = [];
+export const notificationState = createControl('notificationState', 'Notifications', [
+  'granted',
+  'denied',
+  'no exact alarms',
+  'scheduling fails',
+]);
+
+export const reminderControls: Control[] = [notificationState];

@@ -1,5 +1,24 @@
 import type {Reminders} from '../../src/services/reminders/types';
+import {notificationState} from '../controls/reminderControls';
 
+/** A reminder appears as a browser dialog while the preview is open. */
 export function createBrowserReminders(): Reminders {
-  return {};
+  let timeoutIds: number[] = [];
+  const isPermissionGranted = async (): Promise<boolean> =>
+    notificationState.getValue() !== 'denied';
+  return {
+    isPermissionGranted,
+    requestPermission: isPermissionGranted,
+    isExactAlarmAllowed: async () => notificationState.getValue() !== 'no exact alarms',
+    openExactAlarmSettings: async () => notificationState.setValue('granted'),
+    async replaceReminders(reminders) {
+      if (notificationState.getValue() === 'scheduling fails') {
+        throw new Error('Simulated scheduling failure');
+      }
+      timeoutIds.forEach(timeoutId => window.clearTimeout(timeoutId));
+      timeoutIds = reminders.map(({time, title, body}) =>
+        window.setTimeout(() => window.alert(`${title}\n${body}`), time.getTime() - Date.now()),
+      );
+    },
+  };
 }
