@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import wakeTimeIllustration from '../../../../assets/svg/illustration-wake-time.svg';
+import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useQuickLog} from '../../../../hooks/useQuickLog';
+import {useTimeFormat} from '../../../../hooks/useTimeFormat';
+import {getBabyTextOptions} from '../../../../i18n/formatBaby';
+import Button from '../../../UI/Button';
+import EmptyState from '../../../UI/EmptyState';
+import WakeTimeForm from '../WakeTimeForm';
+
+type Props = {
+  /** The last known wake time, when it is too old to count from. */
+  staleWakeTime?: Date;
+};
+
+export default function WakeTimePrompt({staleWakeTime}: Props): ReactElement {
+  const {t} = useTranslation();
+  const baby = useActiveBaby();
+  const {formatDayAndTime} = useTimeFormat();
+  const {startSleep} = useQuickLog();
+  return (
+    <EmptyState
+      illustration={wakeTimeIllustration}
+      title={t('sleep.wakeTime.title', getBabyTextOptions(baby))}
+      body={
+        staleWakeTime
+          ? t('sleep.wakeTime.staleBody', {time: formatDayAndTime(staleWakeTime)})
+          : t('sleep.wakeTime.body')
+      }>
+      <WakeTimeForm
+        extraAction={<Button label={t('sleep.startNap')} variant="text" onPress={startSleep} />}
+      />
+    </EmptyState>
+  );
+}
