@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useMixerHeading} from '../../../../hooks/useMixerHeading';
+import FormScrollView from '../../../Layout/FormScrollView';
 import Card from '../../../UI/Card';
 import Text from '../../../UI/Text';
 import MixerActions from '../MixerActions';
@@ -11,19 +12,19 @@ import {styles} from './styles';
 export default function MixerPane(): ReactElement {
   const {title, subtitle} = useMixerHeading();
   return (
-    <ScrollView alwaysBounceVertical={false} indicatorStyle="white">
-      <Card variant="inset" style={styles.card}>
-        <View>
-          <Text role="heading" variant="title2" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {subtitle}
-          </Text>
-        </View>
+    <Card variant="inset" style={styles.card}>
+      <View>
+        <Text role="heading" variant="title2" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+      <FormScrollView contentStyle={styles.controls}>
         <MixerControls />
-        <MixerActions />
-      </Card>
-    </ScrollView>
+      </FormScrollView>
+      <MixerActions />
+    </Card>
   );
 }

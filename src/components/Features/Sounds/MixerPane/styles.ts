@@ -2,5 +2,6 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
-  card: {gap: spacing.md, marginBottom: spacing.md},
+  card: {flex: 1, marginBottom: spacing.sm},
+  controls: {gap: spacing.md},
 });

@@ -8,7 +8,7 @@ import {useAppDispatch, useAppSelector} from '../../../../hooks/useStore';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {setSleepTimer} from '../../../../redux/thunks/playbackThunks';
 import {colors, sizes} from '../../../../theme';
-import ChipGroup from '../../../UI/ChipGroup';
+import Chip from '../../../UI/Chip';
 import Text from '../../../UI/Text';
 import {styles} from './styles';
 
@@ -19,10 +19,6 @@ export default function SleepTimerPicker(): ReactElement {
   const {formatTime} = useTimeFormat();
   const timerMinutes = useAppSelector(state => state.playback.timerMinutes);
   const deadlineMs = useAppSelector(state => state.playback.deadlineMs);
-  const options = TIMER_OPTIONS_MINUTES.map(minutes => ({
-    value: minutes,
-    label: minutes === null ? t('sounds.timer.off') : t('sounds.timer.minutes', {minutes}),
-  }));
 
   function formatCaption(): string {
     if (deadlineMs !== null && deadlineMs > now.getTime()) {
@@ -42,12 +38,17 @@ export default function SleepTimerPicker(): ReactElement {
           {formatCaption()}
         </Text>
       </View>
-      <ChipGroup
-        label={t('sounds.timer.title')}
-        options={options}
-        value={timerMinutes}
-        onChange={minutes => dispatch(setSleepTimer(minutes))}
-      />
+      <View role="radiogroup" aria-label={t('sounds.timer.title')} style={styles.options}>
+        {TIMER_OPTIONS_MINUTES.map(minutes => (
+          <Chip
+            key={String(minutes)}
+            label={minutes === null ? t('sounds.timer.off') : t('sounds.timer.minutes', {minutes})}
+            isSelected={minutes === timerMinutes}
+            onPress={() => dispatch(setSleepTimer(minutes))}
+            style={styles.option}
+          />
+        ))}
+      </View>
     </>
   );
 }

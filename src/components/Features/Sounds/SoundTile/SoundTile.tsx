@@ -60,7 +60,12 @@ function SoundTile({sound}: Props): ReactElement {
           )}
         </View>
       </View>
-      <Text variant="bodySmall" weight="semiBold" align="center" maxFontSizeMultiplier={1.7}>
+      <Text
+        variant="bodySmall"
+        weight="semiBold"
+        align="center"
+        maxFontSizeMultiplier={1.7}
+        style={styles.title}>
         {sound.title}
       </Text>
     </Touchable>

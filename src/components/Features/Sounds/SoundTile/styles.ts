@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     borderColor: colors.primary,
   },
   badge: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+  title: {marginHorizontal: -spacing.xs},
   check: {padding: 5, borderRadius: radii.full, backgroundColor: colors.primary},
 });
