@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {createTestStore, launchStore} from '../../../test/createTestStore';
 import {
   BABY_ID,
