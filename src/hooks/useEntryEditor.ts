@@ -1,5 +1,6 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import type {Entry, EntryDraft} from '../domain/diary/types';
 import {selectFeedTimer, selectRunningSleep} from '../redux/selectors/diarySelectors';
 import {addEntry, deleteEntry, updateEntry} from '../redux/thunks/diaryThunks';
@@ -63,9 +64,14 @@ export function useEntryEditor(target: EditorTarget): EntryEditorState {
 
   async function saveRunningSleep(draft: EntryDraft): Promise<void> {
     await dispatch(addEntry(babyId, draft));
-    showToast({message: t('diary.toasts.sleepStarted')});
     const entryId = selectRunningSleep(store.getState(), babyId)?.id;
     navigation.dispatch(CommonActions.setParams({entryId}));
+  }
+
+  function submitForm(save: (draft: EntryDraft) => Promise<void>): Promise<void> {
+    // The keyboard would cover a field's error or the toast of a failed write.
+    Keyboard.dismiss();
+    return runSave(form.handleSubmit(save));
   }
 
   async function deleteTarget(): Promise<void> {
@@ -78,8 +84,8 @@ export function useEntryEditor(target: EditorTarget): EntryEditorState {
     form,
     feedTimer,
     isSaving,
-    saveEntry: () => runSave(form.handleSubmit(saveDraft)),
-    startSleepTimer: () => runSave(form.handleSubmit(saveRunningSleep)),
+    saveEntry: () => submitForm(saveDraft),
+    startSleepTimer: () => submitForm(saveRunningSleep),
     removeEntry: () => runSave(deleteTarget),
   };
 }

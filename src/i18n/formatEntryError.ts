@@ -1,4 +1,5 @@
 import {secondsInMinute} from 'date-fns/constants';
+import {MAX_FEED_TIMER_HOURS} from '../domain/diary/feedTimer';
 import {SIDE_SECONDS_RANGE} from '../domain/diary/form/numberFields';
 import type {EntryFormError} from '../domain/diary/form/parseEntryForm';
 import {
@@ -32,6 +33,8 @@ export function formatEntryError(
     case 'leftMinutesOutOfRange':
     case 'rightMinutesOutOfRange':
       return formatRangeError(SIDE_SECONDS_RANGE, seconds => String(seconds / secondsInMinute));
+    case 'feedTooLong':
+      return i18n.t('diary.errors.feedTooLong', {hours: MAX_FEED_TIMER_HOURS});
     default:
       return i18n.t(`diary.errors.${error}`, {
         start: startTime,

@@ -25,6 +25,15 @@ test.each([
   expect(await readStoredEntries(services)).toEqual([feed]);
 });
 
+test('hides Undo when the next sheet opens', async () => {
+  await openDiary();
+  await pressControl('Start sleep');
+
+  await pressControl('Log a feed');
+
+  expect(screen.queryByText('Undo', {includeHiddenElements: true})).toBeNull();
+});
+
 test('backdates a diaper with a chip', async () => {
   await openDiary();
   await pressControl('Log a diaper');

@@ -83,6 +83,13 @@ test('empty diary', async ({page}) => {
   await captureScreenshot(page, 'diary-week-empty');
 });
 
+test('unreadable month', async ({page}) => {
+  const entryWithoutId = buildFeedEntry({id: undefined, startAt: '2026-11-20T10:00'});
+  await openDiary(page, {entries: [entryWithoutId, ...entries]});
+  await pressButton(page, 'Previous day');
+  await captureScreenshot(page, 'diary-day-unreadable');
+});
+
 test('quick logging', async ({page}) => {
   await openDiary(page);
   await pressButton(page, 'Add an entry');

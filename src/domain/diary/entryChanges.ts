@@ -36,11 +36,14 @@ export function computeChangedMonths(
 ): EntriesByMonth {
   const removedIds = new Set(deletedIds.concat(updated.map(entry => entry.id)));
   const changedMonths = removeEntries(entriesByMonth, removedIds);
+  const addedIds = new Set(added.map(entry => entry.id));
   const insertionsByMonth = group(added.concat(updated), entry => getMonthKey(entry.startAt));
   insertionsByMonth.forEach((insertions, monthKey) => {
-    const insertedIds = new Set(insertions.map(entry => entry.id));
     const storedEntries = changedMonths[monthKey] ?? entriesByMonth[monthKey] ?? [];
-    const entries = storedEntries.filter(entry => !insertedIds.has(entry.id));
+    const entries =
+      addedIds.size === 0
+        ? storedEntries.slice()
+        : storedEntries.filter(entry => !addedIds.has(entry.id));
     for (const entry of sort(insertions, insertion => insertion.startAt)) {
       entries.splice(startBisector.right(entries, entry.startAt), 0, entry);
     }

@@ -1,8 +1,6 @@
 import {mean, pairs, range, sum} from 'd3-array';
-import {addDays} from 'date-fns/addDays';
 import {daysInWeek, millisecondsInMinute} from 'date-fns/constants';
-import {startOfDay} from 'date-fns/startOfDay';
-import {getDayStart, toCalendarDate} from '../time/calendarDate';
+import {toCalendarDate} from '../time/calendarDate';
 import type {CalendarDate} from '../time/types';
 import {listEntriesInRange, startBisector} from './entryQueries';
 import {
@@ -61,9 +59,10 @@ function listDaySummaries(
   dayCount: number,
   now: Date,
 ): DaySummary[] {
-  const lastDayStart = getDayStart(endDate);
-  const midnights = range(dayCount + 1).map(index =>
-    startOfDay(addDays(lastDayStart, index - dayCount + 1)),
+  const [year, month, dayOfMonth] = endDate.split('-').map(Number);
+  // The constructor carries an out-of-range day into the adjacent month.
+  const midnights = range(dayCount + 1).map(
+    index => new Date(year, month - 1, dayOfMonth - dayCount + 1 + index),
   );
   // A sleep that reaches into the first day starts at most MAX_SLEEP_MS before it.
   const rangeStart = new Date(midnights[0].getTime() - MAX_SLEEP_MS);

@@ -75,7 +75,7 @@ export default {
     todaySoFar: 'today so far',
     chartLabel: '{{name}} per day',
     empty: 'Log a few days to see trends',
-    emptyBody: 'Sleep, feeds and diapers will line up here, day by day.',
+    emptyBody: 'Sleep, feeds and diapers will line up here,\nday by day.',
   },
   timers: {
     asleepSince: 'Asleep since {{time}}',
@@ -161,8 +161,8 @@ export default {
     medicineAmountPlaceholder: 'What you gave, with its unit',
     lastDose: 'Last dose {{duration}} ago',
     previousDose: 'Previous dose {{duration}} earlier',
-    noDoseAdvice: "Follow the label or your doctor. Hushlet doesn't give dose advice.",
-    secondReason: 'Next most likely: {{reason}}',
+    noDoseAdvice: "Follow the label or your doctor.\nHushlet doesn't give dose advice.",
+    secondReason: 'Or possibly {{reason}}',
     cryFootnote: 'A starting point, not a diagnosis. No audio was kept.',
   },
   delete: {
@@ -178,6 +178,7 @@ export default {
     endNotAfterStart: 'End must be after the start, {{start}}',
     endMissing: 'Choose an end time',
     sleepTooLong: 'A sleep can last up to {{hours}} h. Check the start and the end.',
+    feedTooLong: 'A timed feed can last up to {{hours}} h. Check the start and the end.',
     outOfRange: 'Enter a number from {{min}} to {{max}}',
     foodMissing: 'Enter the food',
     nameMissing: "Enter the medicine's name",

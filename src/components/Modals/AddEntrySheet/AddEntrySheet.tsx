@@ -7,6 +7,7 @@ import type {EntriesByMonth} from '../../../domain/diary/types';
 import type {Instant} from '../../../domain/time/types';
 import {useDiaryOwnerName} from '../../../hooks/useDiaryOwnerName';
 import {useDiaryQuery} from '../../../hooks/useDiaryQuery';
+import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useLayout} from '../../../hooks/useLayout';
 import {useNow} from '../../../hooks/useNow';
 import {useReplaceWithEditor} from '../../../hooks/useReplaceWithEditor';
@@ -39,6 +40,7 @@ function listTypeOptions(entriesByMonth: EntriesByMonth, babyId: string): TypeOp
 
 export default function AddEntrySheet({route}: ScreenProps<'AddEntry'>): ReactElement {
   const {t} = useTranslation();
+  useHideToastOnMount();
   const now = useNow();
   const {isTwoPane} = useLayout();
   const ownerName = useDiaryOwnerName();

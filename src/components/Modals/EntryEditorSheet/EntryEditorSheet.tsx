@@ -4,6 +4,7 @@ import type {ScreenProps, StackParamList} from '../../../constants/routes';
 import {findEntryById} from '../../../domain/diary/entryQueries';
 import {createDraft} from '../../../domain/diary/form/createDraft';
 import type {EditorTarget} from '../../../hooks/useEntryEditor';
+import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useAppStore} from '../../../hooks/useStore';
 import {selectActiveBaby} from '../../../redux/selectors/babySelectors';
 import {selectEntriesByMonth, selectFeedTimer} from '../../../redux/selectors/diarySelectors';
@@ -28,6 +29,7 @@ function findEditorTarget(
 
 export default function EntryEditorSheet({route}: ScreenProps<'EntryEditor'>): ReactElement {
   const {t} = useTranslation();
+  useHideToastOnMount();
   const store = useAppStore();
   // The target is read once, so the sheet keeps its content while it closes after a deletion.
   const target = useMemo(

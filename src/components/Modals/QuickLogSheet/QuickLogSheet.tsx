@@ -6,6 +6,7 @@ import {findLastEventTime} from '../../../domain/diary/recentEntries';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useDiaryOwnerName} from '../../../hooks/useDiaryOwnerName';
 import {useDiaryQuery} from '../../../hooks/useDiaryQuery';
+import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useNow} from '../../../hooks/useNow';
 import {useQuickLog} from '../../../hooks/useQuickLog';
 import {useReplaceWithEditor} from '../../../hooks/useReplaceWithEditor';
@@ -22,6 +23,7 @@ import BottomSheet from '../BottomSheet';
 export default function QuickLogSheet({route}: ScreenProps<'QuickLog'>): ReactElement {
   const {type} = route.params;
   const {t} = useTranslation();
+  useHideToastOnMount();
   const now = useNow();
   const ownerName = useDiaryOwnerName();
   const replaceWithEditor = useReplaceWithEditor();

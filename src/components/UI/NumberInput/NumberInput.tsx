@@ -14,7 +14,7 @@ type Props = {
   onFocusChange: (isFocused: boolean) => void;
 };
 
-const PLACEHOLDER = '–';
+const PLACEHOLDER = '0';
 const MAX_LENGTH = 7;
 const MAX_FONT_SCALES = {regular: 1.6, display: 1.1};
 
@@ -59,7 +59,7 @@ export default function NumberInput({
           onChangeText={onChangeText}
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
-          style={[styles[size], styles.input]}
+          style={[styles[size], styles.input, text === '' && styles.placeholder]}
         />
       </View>
       <Text

@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  placeholder: {fontFamily: fonts.light},
   // The margins put the unit on the number's baseline.
   regularUnit: {marginTop: 6},
   displayUnit: {marginTop: spacing.xxl},

@@ -1,6 +1,7 @@
 import {differenceInSeconds} from 'date-fns/differenceInSeconds';
+import type {Instant} from '../../time/types';
 import {convertPoundsToKg} from '../../units/conversion';
-import type {EntryDraft} from '../types';
+import type {EntryDraft, EntryType} from '../types';
 import {type EntryForm, toEntryForm} from './entryForm';
 import {
   formatFieldValue,
@@ -11,6 +12,8 @@ import {
 
 type FeedDraft = EntryDraft<'feed'>;
 
+const TYPES_WITH_END: EntryType[] = ['sleep', 'feed', 'pumping'];
+
 /** Untouched text keeps `storedValue`, so reopening and saving an entry never rounds it. */
 function readNumber(
   form: EntryForm,
@@ -20,6 +23,11 @@ function readNumber(
 ): number | null {
   const isUnchanged = form[name] === formatFieldValue(name, storedValue, notation);
   return isUnchanged ? storedValue : parseFieldText(name, form[name], notation.units);
+}
+
+/** An imported entry can have an end that its editor does not show. A new start removes that end. */
+function readEndAt(base: EntryDraft, form: EntryForm): Instant | null {
+  return TYPES_WITH_END.includes(base.type) || form.startAt === base.startAt ? form.endAt : null;
 }
 
 function readWeightKg(base: EntryDraft<'weight'>, form: EntryForm, notation: Notation): number {
@@ -71,7 +79,12 @@ function applyFeedFields(feed: FeedDraft, form: EntryForm, notation: Notation): 
 
 /** Returns `base` with the values of `form`. An unreadable number becomes NaN, which fails validation. */
 export function applyEntryForm(base: EntryDraft, form: EntryForm, notation: Notation): EntryDraft {
-  const draft = {...base, startAt: form.startAt, endAt: form.endAt, note: form.note.trim() || null};
+  const draft = {
+    ...base,
+    startAt: form.startAt,
+    endAt: readEndAt(base, form),
+    note: form.note.trim() || null,
+  };
   switch (draft.type) {
     case 'feed': {
       const feed = applyFeedFields(draft, form, notation);

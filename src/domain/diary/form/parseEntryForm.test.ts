@@ -62,6 +62,12 @@ test('removes the side and its duration when a feed becomes a bottle', () => {
   });
 });
 
+test('moves an imported weight past its end, which its editor does not show', () => {
+  const weight = buildWeightEntry({startAt: '2027-01-14T10:00', endAt: '2027-01-14T10:05'});
+
+  expect(editDraft(weight, {startAt: toInstant('2027-01-14T11:00')}).errors).toEqual([]);
+});
+
 test('requires an end on a sleep that started more than 14 h ago', () => {
   const sleep = buildSleepEntry({startAt: '2027-01-13T10:00'});
 
@@ -75,6 +81,14 @@ describe('a feed timer left on for 30 h', () => {
 
   test('requires an end', () => {
     expect(parseFeedTimerForm(timer, form, metric, now).errors).toEqual(['endMissing']);
+  });
+
+  test('rejects an end more than 3 h after the start', () => {
+    const endAt = toInstant('2027-01-13T12:00');
+
+    expect(parseFeedTimerForm(timer, {...form, endAt}, metric, now).errors).toEqual([
+      'feedTooLong',
+    ]);
   });
 
   test('counts its last side only until the chosen end', () => {

@@ -6,7 +6,7 @@ import {type EntryForm, toEntryForm} from './entryForm';
 import {type Notation, SIDE_SECONDS_RANGE} from './numberFields';
 
 export type EntryFormError =
-  EntryError | 'endMissing' | 'leftMinutesOutOfRange' | 'rightMinutesOutOfRange';
+  EntryError | 'endMissing' | 'feedTooLong' | 'leftMinutesOutOfRange' | 'rightMinutesOutOfRange';
 
 /** `draft` can be saved only when `errors` is empty. */
 export type ParsedEntryForm = {draft: EntryDraft; errors: EntryFormError[]};
@@ -18,6 +18,7 @@ export const ERROR_FIELDS: Record<EntryFormError, keyof EntryForm> = {
   endNotAfterStart: 'endAt',
   endMissing: 'endAt',
   sleepTooLong: 'endAt',
+  feedTooLong: 'endAt',
   amountMlOutOfRange: 'volume',
   amountGOutOfRange: 'mass',
   celsiusOutOfRange: 'temperature',
@@ -67,5 +68,8 @@ export function parseFeedTimerForm(
     note,
     volume,
   };
-  return parseEntryForm(base, timedForm, notation, now);
+  const isTooLong = isOverlongFeedTimer({...timer, startAt}, endAt ? new Date(endAt) : now);
+  return isTooLong
+    ? {draft: base, errors: ['feedTooLong']}
+    : parseEntryForm(base, timedForm, notation, now);
 }

@@ -22,43 +22,46 @@ export default function WeekCharts({week, now}: Props): ReactElement {
     return {value: formatNumber(count, 1)};
   }
 
+  function formatVolume(ml: number): QuantityPart {
+    return getVolumeParts(ml)[0];
+  }
+
+  const charts = [
+    {
+      totalName: 'sleepMinutes',
+      label: t('diary.totals.sleep'),
+      color: entryColors.sleep,
+      formatValue: formatHours,
+    },
+    {
+      totalName: 'feedCount',
+      label: t('diary.totals.feeds'),
+      color: entryColors.feed,
+      formatValue: formatCount,
+    },
+    {
+      totalName: 'feedVolumeMl',
+      label: t('diary.totals.volume'),
+      color: entryColors.feed,
+      formatValue: formatVolume,
+    },
+    {
+      totalName: 'diaperCount',
+      label: t('diary.totals.diapers'),
+      color: entryColors.diaper,
+      formatValue: formatCount,
+    },
+  ] as const;
+  const hasVolume = week.totals.feedVolumeMl > 0;
+
   return (
     <>
       <SleepPatternChart days={week.days} now={now} />
-      <WeekChartCard
-        week={week}
-        now={now}
-        totalName="sleepMinutes"
-        label={t('diary.totals.sleep')}
-        color={entryColors.sleep}
-        formatValue={formatHours}
-      />
-      <WeekChartCard
-        week={week}
-        now={now}
-        totalName="feedCount"
-        label={t('diary.totals.feeds')}
-        color={entryColors.feed}
-        formatValue={formatCount}
-      />
-      {week.totals.feedVolumeMl > 0 && (
-        <WeekChartCard
-          week={week}
-          now={now}
-          totalName="feedVolumeMl"
-          label={t('diary.totals.volume')}
-          color={entryColors.feed}
-          formatValue={ml => getVolumeParts(ml)[0]}
-        />
-      )}
-      <WeekChartCard
-        week={week}
-        now={now}
-        totalName="diaperCount"
-        label={t('diary.totals.diapers')}
-        color={entryColors.diaper}
-        formatValue={formatCount}
-      />
+      {charts
+        .filter(({totalName}) => totalName !== 'feedVolumeMl' || hasVolume)
+        .map(chart => (
+          <WeekChartCard key={chart.totalName} {...chart} week={week} now={now} />
+        ))}
     </>
   );
 }

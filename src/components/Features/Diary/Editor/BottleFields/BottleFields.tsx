@@ -36,7 +36,7 @@ export default function BottleFields({editor}: Props): ReactElement {
         value={volume.value}
         onChange={volume.onChange}
       />
-      {hasEnd ? <TimeRangeFields /> : <StartTimeField />}
+      {hasEnd || editor.entry ? <TimeRangeFields /> : <StartTimeField />}
       {editor.isCurrent && <StartTimeChips />}
     </>
   );

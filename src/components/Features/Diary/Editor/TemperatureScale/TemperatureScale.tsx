@@ -13,6 +13,8 @@ type Props = {celsius: number | null; onChange: (celsius: number) => void};
 
 /** Enough to fill the widest sheet. */
 const TICKS_PER_SIDE = 28;
+/** A label further from the centre would be clipped on a narrow phone. */
+const LABELED_TICKS_PER_SIDE = 13;
 const TICKS_PER_DEGREE = 10;
 
 /** A draggable ruler in tenths of a degree. Screen readers use the stepper above it. */
@@ -35,6 +37,8 @@ export default function TemperatureScale({celsius, onChange}: Props): ReactEleme
 
   function renderTick(tick: number): ReactElement {
     const tickCelsius = toStored(tick / TICKS_PER_DEGREE);
+    const hasLabel =
+      tick % TICKS_PER_DEGREE === 0 && Math.abs(tick - centerTick) <= LABELED_TICKS_PER_SIDE;
     return (
       <View key={tick} style={styles.cell}>
         <View
@@ -45,7 +49,7 @@ export default function TemperatureScale({celsius, onChange}: Props): ReactEleme
             tick === centerTick && celsius !== null && styles.needle,
           ]}
         />
-        {tick % TICKS_PER_DEGREE === 0 && (
+        {hasLabel && (
           <Text
             variant="caption"
             color="textSecondary"
