@@ -13,8 +13,8 @@ export default function MixerPane(): ReactElement {
   const {title, subtitle} = useMixerHeading();
   return (
     <Card variant="inset" style={styles.card}>
-      <View>
-        <Text role="heading" variant="title2" numberOfLines={1}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="title2" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
