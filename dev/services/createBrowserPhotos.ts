@@ -2,21 +2,11 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import type {Files} from '../../src/services/files/types';
 import type {Photos, PickPhotoResult} from '../../src/services/photos/types';
 import {photoPicker} from '../controls/photoControls';
+import {openFileDialog} from './openFileDialog';
 
 const KEY_PREFIX = 'photo.';
 // Half the size of a phone's copy, because localStorage holds about 5 MB.
 const MAX_SIDE_PIXELS = 800;
-
-function selectImageFile(): Promise<File | null> {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.onchange = () => resolve(input.files?.[0] ?? null);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
-}
 
 async function encodeDownscaledJpeg(file: File): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
@@ -58,7 +48,7 @@ async function pickPhoto(): Promise<PickPhotoResult> {
     case 'failure':
       throw new Error('Injected picker failure');
   }
-  const file = await selectImageFile();
+  const file = await openFileDialog('image/*');
   if (!file) {
     return {status: 'cancelled'};
   }
