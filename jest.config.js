@@ -6,12 +6,14 @@ const esmPackages = [
   '@shopify/flash-list',
   'd3-[^/]*',
   'expo',
+  'fast-check',
   'github-slugger',
   'immer',
   'internmap',
   'lucide-react-native',
   'marked',
   'pitchy',
+  'pure-rand',
   'react-redux',
 ];
 
