@@ -5,6 +5,8 @@ export type ToastContent = {
   message: string;
   tone?: 'success' | 'info' | 'danger';
   action?: {label: string; onPress: () => void};
+  /** Also clears the diary's timer banner. */
+  isRaised?: boolean;
 };
 
 const DURATION_MS = 4000;

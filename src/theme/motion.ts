@@ -1,7 +1,7 @@
 export const durationsMs = {
   sheetOpen: 280,
   sheetClose: 200,
-  resultFade: 240,
+
   barGrowth: 400,
   idlePulse: 4000,
 } as const;

@@ -31,15 +31,19 @@ async function expectNoSeriousViolations(page: Page) {
   expect.soft(findings).toEqual([]);
 }
 
-/** Saves `build/screenshots/<project>/<name>.png`. At phone size it also runs axe. */
-export async function captureScreenshot(page: Page, name: string) {
-  const projectName = test.info().project.name;
-  await waitForTransitions(page);
+/** Saves `build/screenshots/<project>/<name>.png` at once. It also works on a paused clock. */
+export async function saveScreenshot(page: Page, name: string) {
   await page.screenshot({
-    path: path.join(projectRoot, 'build/screenshots', projectName, `${name}.png`),
+    path: path.join(projectRoot, 'build/screenshots', test.info().project.name, `${name}.png`),
     style: '.control-panel {display: none}',
   });
-  if (projectName === 'phone') {
+}
+
+/** Saves a screenshot after the transitions. At phone size it also runs axe. */
+export async function captureScreenshot(page: Page, name: string) {
+  await waitForTransitions(page);
+  await saveScreenshot(page, name);
+  if (test.info().project.name === 'phone') {
     await expectNoSeriousViolations(page);
   }
 }

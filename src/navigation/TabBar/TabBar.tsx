@@ -14,6 +14,8 @@ import Text from '../../components/UI/Text';
 import Touchable from '../../components/UI/Touchable';
 import type {TabParamList} from '../../constants/routes';
 import {useLayout} from '../../hooks/useLayout';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsCryCheckRunning} from '../../redux/selectors/crySelectors';
 import {colors, sizes, spacing} from '../../theme';
 import {styles} from './styles';
 
@@ -27,14 +29,23 @@ const TAB_ICONS: Record<TabName, IconComponent> = {
   More: LayoutGridIcon,
 };
 
-export default function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
+export default function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
   const {t} = useTranslation();
   const {isTwoPane} = useLayout();
+  const isCryCheckRunning = useAppSelector(selectIsCryCheckRunning);
 
   function selectTab({key, name}: {key: string; name: string}): void {
     // The event lets a nested stack return to its first screen.
     navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
     navigation.navigate(name);
+  }
+
+  if (isCryCheckRunning) {
+    return null;
   }
 
   return (

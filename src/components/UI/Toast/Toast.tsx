@@ -18,7 +18,13 @@ const TONES = {
   danger: {Icon: CircleAlertIcon, color: colors.danger},
 };
 
-export default function Toast({message, tone = 'success', action, onHide}: Props): ReactElement {
+export default function Toast({
+  message,
+  tone = 'success',
+  action,
+  isRaised = false,
+  onHide,
+}: Props): ReactElement {
   const {Icon, color} = TONES[tone];
   useAnnouncement(message);
 
@@ -28,7 +34,7 @@ export default function Toast({message, tone = 'success', action, onHide}: Props
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, isRaised && styles.raised]}>
       <Icon size={sizes.icon} color={color} />
       <Text variant="label" style={styles.message}>
         {message}

@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surfaceBar,
   },
+  raised: {marginBottom: 76},
   message: {flex: 1, padding: spacing.md},
 });

@@ -1,6 +1,47 @@
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import ConfidenceBar from '../../../components/Features/Cry/ConfidenceBar';
+import DisclaimerFooter from '../../../components/Features/Cry/DisclaimerFooter';
+import EvidenceCard from '../../../components/Features/Cry/EvidenceCard';
+import RecentFeverNotice from '../../../components/Features/Cry/RecentFeverNotice';
+import ResultActions from '../../../components/Features/Cry/ResultActions';
+import ResultHeader from '../../../components/Features/Cry/ResultHeader';
+import SuggestionList from '../../../components/Features/Cry/SuggestionList';
+import HelpLink from '../../../components/Features/Help/HelpLink';
 import Screen from '../../../components/Layout/Screen';
+import Notice from '../../../components/UI/Notice';
+import {isUnusuallyHighPitched} from '../../../domain/cry/analysis/isUnusuallyHighPitched';
+import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useAppSelector} from '../../../hooks/useStore';
+import {getBabyTextOptions} from '../../../i18n/formatBaby';
+import {selectCryResult} from '../../../redux/selectors/crySelectors';
 
-export default function CryResultScreen(): ReactElement {
-  return <Screen />;
+export default function CryResultScreen(): ReactElement | null {
+  const {t} = useTranslation();
+  const {name} = getBabyTextOptions(useActiveBaby());
+  const result = useAppSelector(selectCryResult);
+  if (!result) {
+    return null;
+  }
+  return (
+    <Screen>
+      <RecentFeverNotice />
+      <ResultHeader result={result} />
+      <ConfidenceBar ranking={result.ranking} />
+      {isUnusuallyHighPitched(result.features) && (
+        <Notice
+          tone="warning"
+          icon={StethoscopeIcon}
+          title={t('cry.result.highPitchTitle')}
+          body={t('cry.result.highPitchBody', {name})}>
+          <HelpLink />
+        </Notice>
+      )}
+      <EvidenceCard result={result} />
+      <SuggestionList result={result} />
+      <ResultActions result={result} />
+      <DisclaimerFooter />
+    </Screen>
+  );
 }

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  sourceRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  features: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+});

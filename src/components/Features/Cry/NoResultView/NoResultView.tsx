@@ -1,0 +1,81 @@
+import HeadphonesIcon from 'lucide-react-native/icons/headphones';
+import MicIcon from 'lucide-react-native/icons/mic';
+import PhoneOffIcon from 'lucide-react-native/icons/phone-off';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
+import VolumeXIcon from 'lucide-react-native/icons/volume-x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import microphoneArt from '../../../../assets/svg/illustration-microphone-denied.svg';
+import noCryArt from '../../../../assets/svg/illustration-no-cry.svg';
+import {useServices} from '../../../../context/ServicesContext';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {colors} from '../../../../theme';
+import Screen from '../../../Layout/Screen';
+import ScreenHeader from '../../../Layout/ScreenHeader';
+import Button from '../../../UI/Button';
+import EmptyState from '../../../UI/EmptyState';
+import ListCard from '../../../UI/ListCard';
+import ListRow from '../../../UI/ListRow';
+import BabyChip from '../../Babies/BabyChip';
+import DisclaimerFooter from '../DisclaimerFooter';
+
+type Props = {status: 'noCry' | 'microphoneDenied' | 'failed'; onRecord: () => void};
+
+const APPEARANCE = {
+  noCry: {art: noCryArt, firstIcon: SmartphoneIcon, secondIcon: VolumeXIcon},
+  microphoneDenied: {art: microphoneArt, firstIcon: ToggleRightIcon, secondIcon: MicIcon},
+  failed: {art: microphoneArt, firstIcon: PhoneOffIcon, secondIcon: HeadphonesIcon},
+};
+
+/** Explains why a check gave no result and what to do next. */
+export default function NoResultView({status, onRecord}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {permissions} = useServices();
+  const {isPremium} = usePremiumGate();
+  const {art, firstIcon, secondIcon} = APPEARANCE[status];
+  const title = t(`cry.${status}.title`);
+  const noCryBody = isPremium ? undefined : t('cry.noCry.freeCheckKept');
+  useAnnouncement(title);
+
+  const footer = (
+    <>
+      {status === 'microphoneDenied' ? (
+        <Button
+          icon={SettingsIcon}
+          label={t('common.openSettings')}
+          onPress={permissions.openSettings}
+        />
+      ) : (
+        <Button icon={MicIcon} label={t('cry.listenAgain')} onPress={onRecord} />
+      )}
+      <DisclaimerFooter />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('cry.title')} trailing={<BabyChip />} />}
+      footer={footer}>
+      <EmptyState
+        illustration={art}
+        title={title}
+        body={status === 'noCry' ? noCryBody : t(`cry.${status}.body`)}>
+        <ListCard>
+          <ListRow
+            icon={firstIcon}
+            iconColor={colors.primary}
+            title={t(`cry.${status}.firstTip`)}
+          />
+          <ListRow
+            icon={secondIcon}
+            iconColor={colors.primary}
+            title={t(`cry.${status}.secondTip`)}
+          />
+        </ListCard>
+      </EmptyState>
+    </Screen>
+  );
+}

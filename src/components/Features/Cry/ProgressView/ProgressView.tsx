@@ -1,0 +1,79 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import LoaderCircleIcon from 'lucide-react-native/icons/loader-circle';
+import MicIcon from 'lucide-react-native/icons/mic';
+import MicOffIcon from 'lucide-react-native/icons/mic-off';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {colors, entryColors} from '../../../../theme';
+import Screen from '../../../Layout/Screen';
+import ScreenHeader from '../../../Layout/ScreenHeader';
+import Badge from '../../../UI/Badge';
+import Button from '../../../UI/Button';
+import IconCaption from '../../../UI/IconCaption';
+import AnalysisIndicator from '../AnalysisIndicator';
+import CountdownRing from '../CountdownRing';
+import DisclaimerFooter from '../DisclaimerFooter';
+import LevelMeter from '../LevelMeter';
+import RecordLayout from '../RecordLayout';
+import {styles} from './styles';
+
+type Props = {status: 'recording' | 'analyzing'; onCancel: () => void};
+
+const MAX_RING_SIZE = 240;
+
+export default function ProgressView({status, onCancel}: Props): ReactElement {
+  const {t} = useTranslation();
+  const isRecording = status === 'recording';
+  const title = t(`cry.${status}.title`);
+  // Speech during the recording would end up in the clip.
+  useAnnouncement(isRecording ? null : title);
+
+  const badge = (
+    <Badge
+      label={t(`cry.${status}.microphone`)}
+      icon={isRecording ? MicIcon : MicOffIcon}
+      iconColor={isRecording ? entryColors.temperature : undefined}
+    />
+  );
+  const footer = (
+    <>
+      <IconCaption icon={ShieldCheckIcon} text={t('cry.privacy')} />
+      <Button variant="secondary" isCompact label={t('common.cancel')} onPress={onCancel} />
+      <DisclaimerFooter hasHelpLink={false} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('cry.title')} trailing={badge} />}
+      footer={footer}
+      isTabBarHidden>
+      <RecordLayout
+        title={title}
+        body={t(`cry.${status}.body`)}
+        renderControl={size =>
+          isRecording ? (
+            <CountdownRing size={Math.min(MAX_RING_SIZE, 0.8 * size)} />
+          ) : (
+            <AnalysisIndicator size={size} />
+          )
+        }>
+        {isRecording ? (
+          <LevelMeter />
+        ) : (
+          <View style={styles.steps}>
+            <IconCaption icon={CircleCheckIcon} text={t('cry.analyzing.recorded')} />
+            <IconCaption
+              icon={LoaderCircleIcon}
+              iconColor={colors.primary}
+              text={t('cry.analyzing.searching')}
+            />
+          </View>
+        )}
+      </RecordLayout>
+    </Screen>
+  );
+}
