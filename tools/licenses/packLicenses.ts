@@ -1,8 +1,9 @@
 import type {LicenseNotice, PackedLicenses} from '../../src/domain/about/types';
 
-/** Also joins hard-wrapped lines, so that paragraphs compare equal and reflow on a phone. */
+/** Drops ruled lines and joins hard-wrapped ones, so paragraphs compare equal and reflow on a phone. */
 function splitParagraphs(text: string): string[] {
   return text
+    .replace(/^[-=*_]{3,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(paragraph => paragraph !== '');

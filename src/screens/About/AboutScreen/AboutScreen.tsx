@@ -38,7 +38,7 @@ export default function AboutScreen(): ReactElement {
   return (
     <Screen header={<NavigationBar title={t('about.title')} />}>
       <View style={styles.identity}>
-        <Illustration xml={appIconArt} size={104} style={styles.appIcon} />
+        <Illustration xml={appIconArt} size={80} style={styles.appIcon} />
         <Text variant="title1">{t('common.appName')}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {t('about.version', {version})}
