@@ -13,7 +13,7 @@ async function renderArticles(options?: RenderOptions) {
 test('lists every article once', async () => {
   await renderArticles({services: createPremiumServices()});
 
-  expect(ARTICLES.flatMap(({title}) => screen.getAllByLabelText(title))).toHaveLength(16);
+  expect(ARTICLES.flatMap(({title}) => screen.getAllByText(title))).toHaveLength(16);
 });
 
 test('a topic filter hides the other topics', async () => {
@@ -28,7 +28,7 @@ test('a topic filter hides the other topics', async () => {
 test('a free user reads a free article', async () => {
   await renderArticles();
 
-  await pressControl('Early signs of hunger');
+  await pressControl(/Early signs of hunger/);
 
   expect(screen.getByRole('heading', {name: 'Knowing when to stop'})).toBeOnTheScreen();
 });
@@ -36,14 +36,14 @@ test('a free user reads a free article', async () => {
 test('a locked article opens the paywall', async () => {
   await renderArticles();
 
-  await pressControl('Is it colic?, locked');
+  await pressControl('Is it colic?, 2 min read, locked');
 
   expect(screen.getByRole('heading', {name: 'Hushlet Premium'})).toBeOnTheScreen();
 });
 
 test('expiry locks an open premium article', async () => {
   const {billing} = await renderArticles({services: createPremiumServices()});
-  await pressControl('Is it colic?');
+  await pressControl(/Is it colic/);
   expect(screen.getByText('How long it lasts')).toBeOnTheScreen();
 
   await act(async () => billing.setState('expired'));
@@ -53,7 +53,7 @@ test('expiry locks an open premium article', async () => {
 
 test('a source opens in the browser', async () => {
   const {device} = await renderArticles();
-  await pressControl('Early signs of hunger');
+  await pressControl(/Early signs of hunger/);
 
   await pressControl(/How often babies feed/, 'link');
 
@@ -64,7 +64,7 @@ test('a source opens in the browser', async () => {
 
 test("an article's button opens its tab", async () => {
   await renderArticles();
-  await pressControl('Wake windows, made simple');
+  await pressControl(/Wake windows, made simple/);
 
   await pressControl("See Mila's next nap");
 

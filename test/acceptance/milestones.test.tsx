@@ -17,7 +17,7 @@ async function renderMilestones(options?: RenderOptions) {
 
 async function renderEditorWithNewPhoto() {
   const services = await renderMilestones();
-  await pressControl(/^Smiles back/);
+  await pressControl(/Smiles back/);
   await pressControl('Choose a photo');
   return services;
 }
@@ -25,7 +25,7 @@ async function renderEditorWithNewPhoto() {
 async function renderEditorWithSavedPhoto() {
   const services = await renderEditorWithNewPhoto();
   await pressControl('Mark as reached');
-  await pressControl(/^Smiles back/);
+  await pressControl(/Smiles back/);
   return services;
 }
 
@@ -38,7 +38,7 @@ test('a marked milestone keeps its date, note and photo after a restart', async 
 
   await restartApp(services);
   await openMilestones();
-  await pressControl('Smiles back, Reached 24 December 2026, with a photo');
+  await pressControl('Stage 1, Smiles back, Reached 24 December 2026, with a photo');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('At bath time');
   expect(await services.photos.listPhotoFileNames()).toEqual(['photo-1.jpg']);
@@ -57,7 +57,7 @@ test("the ring counts only the active baby's milestones", async () => {
 
 test('unmarking lowers the count', async () => {
   await renderMilestones({state: {milestones: [buildMilestoneProgress()]}});
-  await pressControl(/^Smiles back/);
+  await pressControl(/Smiles back/);
 
   await pressControl('Unmark milestone');
   await pressControl('Unmark');
@@ -67,7 +67,7 @@ test('unmarking lowers the count', async () => {
 
 test('a future date blocks the save', async () => {
   const services = await renderMilestones();
-  await pressControl(/^Smiles back/);
+  await pressControl(/Smiles back/);
   services.datePicker.answers.push('2027-01-15T00:00');
   await pressControl(/^Reached on/);
 
@@ -85,7 +85,7 @@ test('a failed save can be retried with the same photo', async () => {
   services.storage.isWriteFailing = false;
   await pressControl('Mark as reached');
 
-  expect(screen.getByRole('button', {name: /^Smiles back.*with a photo/})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /Smiles back.*with a photo/})).toBeOnTheScreen();
   expect(await services.photos.listPhotoFileNames()).toEqual(['photo-1.jpg']);
 });
 
@@ -96,7 +96,7 @@ test.each([
 ] as const)('the picker outcome %s is explained', async (outcome, expectedMessage) => {
   const services = await renderMilestones();
   services.photos.pickOutcome = outcome;
-  await pressControl(/^Smiles back/);
+  await pressControl(/Smiles back/);
 
   await pressControl('Take a photo');
 
@@ -157,7 +157,7 @@ describe('no photo is orphaned', () => {
     const {pickPhoto} = photos;
     photos.pickPhoto = source =>
       new Promise(resolve => setTimeout(() => resolve(pickPhoto(source)), 5000));
-    await pressControl(/^Smiles back/);
+    await pressControl(/Smiles back/);
 
     await pressControl('Choose a photo');
     await pressControl('Close');
@@ -177,7 +177,7 @@ describe('Premium', () => {
   test('a locked stage opens the paywall', async () => {
     await renderMilestones();
 
-    await pressControl(/^Holds a toy/);
+    await pressControl(/Holds a toy/);
 
     expect(screen.getByRole('heading', {name: 'Hushlet Premium'})).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('Premium', () => {
     const milestones = [buildMilestoneProgress({milestoneId: 'laughs', note: 'At the dog'})];
     await renderMilestones({state: {milestones}});
 
-    await pressControl(/^Laughs out loud/);
+    await pressControl(/Laughs out loud/);
 
     expect(screen.getByText('At the dog')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
@@ -197,7 +197,7 @@ describe('Premium', () => {
       services: createPremiumServices(),
       state: {milestones: [buildMilestoneProgress({milestoneId: 'laughs'})]},
     });
-    await pressControl(/^Laughs out loud/);
+    await pressControl(/Laughs out loud/);
     await userEvent.paste(screen.getByLabelText('Note'), 'At the dog');
 
     await act(async () => billing.setState('expired'));

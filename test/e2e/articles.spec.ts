@@ -11,7 +11,7 @@ test.beforeEach(async ({page}) => {
 });
 
 test('a tablet logs a diaper beside the open article', async ({page}) => {
-  await page.getByRole('button', {name: /diaper$/i}).click();
+  await page.getByRole('button', {name: 'Log a diaper'}).click();
   await page.getByRole('button', {name: 'Wet'}).click();
 
   await expect(page.getByRole('button', {name: /Diaper.*Wet/})).toBeInViewport();

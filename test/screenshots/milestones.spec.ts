@@ -29,7 +29,7 @@ test('marking a milestone', async ({page}) => {
   await captureScreenshot(page, 'milestones-list-next-locked');
 
   await page.getByText('Milestone saved').waitFor({state: 'hidden'});
-  await page.getByRole('button', {name: /^Holds head steady/}).click();
+  await page.getByRole('button', {name: /Holds head steady/}).click();
   await captureScreenshot(page, 'milestones-editor-saved');
 
   await page.getByRole('button', {name: 'Unmark milestone'}).click();
@@ -59,6 +59,6 @@ test('a complete year without Premium, with a missing photo', async ({page}) => 
   await openMilestones(page, {state: {milestones}});
   await captureScreenshot(page, 'milestones-list-complete');
 
-  await page.getByRole('button', {name: /^Laughs out loud/}).click();
+  await page.getByRole('button', {name: /Laughs out loud/}).click();
   await captureScreenshot(page, 'milestones-editor-read-only');
 });

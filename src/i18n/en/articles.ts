@@ -3,7 +3,7 @@ export default {
   filter: 'Topic',
   topics: {all: 'All', sleep: 'Sleep', colic: 'Colic', feeding: 'Feeding', crying: 'Crying'},
   readingTime: '{{minutes}} min read',
-  lockedLabel: '{{title}}, locked',
+  lockedLabel: '{{title}}, {{readingTime}}, locked',
   lockedTitle: 'This article is part of Premium',
   unlock: 'Unlock with Premium',
   sources: 'Sources',

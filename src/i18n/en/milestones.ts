@@ -5,6 +5,7 @@ export default {
   correctedAge: "Months are counted from {{name}}'s due date.",
   ofTotal: 'of {{totalCount}}',
   progressLabel: '{{achievedCount}} of {{totalCount}} milestones reached',
+  stage: 'Stage {{stageIndex}}',
   expected: 'Most babies by {{expectedMonth}} months',
   reached: 'Reached {{date}}',
   hasPhoto: 'with a photo',

@@ -162,7 +162,7 @@ export class MarkdownRenderer extends Renderer {
   private renderBullet(): ReactNode {
     return (
       <View aria-hidden style={[styles.bullet, {height: typography[this.variant].lineHeight}]}>
-        <SparkleIcon size={12} color={colors.primary} fill={colors.primary} />
+        <SparkleIcon size={15} strokeWidth={0} fill={colors.primary} />
       </View>
     );
   }

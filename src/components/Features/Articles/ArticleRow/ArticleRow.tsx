@@ -13,13 +13,14 @@ type Props = {article: Article; isLocked: boolean; onPress: () => void};
 export default function ArticleRow({article, isLocked, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const {title} = article;
+  const readingTime = t('articles.readingTime', {minutes: estimateReadingMinutes(article)});
   return (
     <ListRow
       title={title}
-      subtitle={t('articles.readingTime', {minutes: estimateReadingMinutes(article)})}
+      subtitle={readingTime}
       leading={<ArticleArt article={article} style={styles.thumbnail} />}
       trailing={isLocked ? <LockIcon size={sizes.iconSmall} color={colors.primary} /> : undefined}
-      accessibilityLabel={isLocked ? t('articles.lockedLabel', {title}) : title}
+      accessibilityLabel={isLocked ? t('articles.lockedLabel', {title, readingTime}) : undefined}
       onPress={onPress}
     />
   );

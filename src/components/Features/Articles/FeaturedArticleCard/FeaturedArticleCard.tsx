@@ -13,7 +13,7 @@ type Props = {article: Article; onPress: () => void};
 
 export default function FeaturedArticleCard({article, onPress}: Props): ReactElement {
   return (
-    <Touchable aria-label={article.title} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Card style={styles.card}>
         <Illustration xml={headerArt} fit="cover" style={styles.art} />
         <View style={styles.text}>

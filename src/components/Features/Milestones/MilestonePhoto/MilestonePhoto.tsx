@@ -31,7 +31,6 @@ export default function MilestonePhoto({fileName, children}: Props): ReactElemen
           accessibilityLabel={t('milestones.photo.label')}
           accessibilityIgnoresInvertColors
           source={{uri: photos.getPhotoUri(fileName)}}
-          resizeMode="contain"
           onError={() => setUnreadableFileName(fileName)}
           style={StyleSheet.absoluteFill}
         />

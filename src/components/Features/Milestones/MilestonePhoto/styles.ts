@@ -4,7 +4,10 @@ import {colors, radii, spacing} from '../../../../theme';
 export const styles = StyleSheet.create({
   frame: {
     justifyContent: 'center',
-    aspectRatio: 4 / 3,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    aspectRatio: 1,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceInset,
     overflow: 'hidden',

@@ -32,6 +32,7 @@ export default function MilestoneRow({
     ? t('milestones.reached', {date: formatCalendarDate(achievement.achievedOn)})
     : t('milestones.expected', {expectedMonth});
   const labelParts = [
+    t('milestones.stage', {stageIndex}),
     title,
     subtitle,
     hasPhoto && t('milestones.hasPhoto'),
