@@ -22,7 +22,7 @@ const entries = [
 
 async function navigateToAssistant() {
   await pressControl('More', 'tab');
-  await pressControl(/assistant/i);
+  await pressControl(/^Assistant/);
 }
 
 async function openAssistant(options: RenderOptions = {state: {settings: CONSENT_SETTINGS}}) {

@@ -17,7 +17,7 @@ export async function openAssistant(page: Page, {state, controls, ...options}: O
     ...options,
   });
   await page.getByRole('tab', {name: 'More'}).click();
-  await page.getByRole('button', {name: /^(Ask the )?assistant/i}).click();
+  await page.getByRole('button', {name: /^Assistant/}).click();
 }
 
 export async function askQuestion(page: Page, question: string) {
