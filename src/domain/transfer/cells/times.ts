@@ -72,7 +72,7 @@ function isValidDate(year: number, monthIndex: number, day: number): boolean {
  * Returns epoch milliseconds. A time without an offset is in the current time zone. `fileOrder`
  * resolves a date such as 4/3/17.
  *
- * date-fns' `parse` needs one format string per spelling, and takes most of an import's time.
+ * date-fns' `parse` needs the format in advance, and these files declare none.
  */
 export function parseTime(text: string, fileOrder: DateOrder | null): number {
   const match = TIME_PATTERN.exec(text) ?? rejectRow('unreadableTime', text);

@@ -28,13 +28,9 @@ export class Row {
     this.dateOrder = dateOrder;
   }
 
-  getRawText(columnName: string): string {
-    const column = this.columns.get(columnName);
-    return (column && this.cells[column.index]) ?? '';
-  }
-
   getText(columnName: string): string {
-    return this.getRawText(columnName).trim();
+    const column = this.columns.get(columnName);
+    return (column && this.cells[column.index]?.trim()) ?? '';
   }
 
   getTimeMs(columnName: string): number {

@@ -7,8 +7,7 @@ import {readCsvRecords} from './readCsvRecords';
 import {Row} from './Row';
 import type {CsvRecord, ImportTable, TableLayout} from './types';
 
-// The comma and space come first, because a header written that way also matches a bare comma.
-const DELIMITERS = [', ', ',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t'];
 
 /** The header must be within this many characters, which leaves room for title rows. */
 const HEADER_SEARCH_LENGTH = 1500;

@@ -122,7 +122,7 @@ function parseRow(row: Row): EntryDraft {
     parseDetails(row.getText('type'), parseFields(row.getText('details'))),
     row.getTimeMs('start'),
     row.getOptionalTimeMs('end'),
-    unescapeFormula(row.getRawText('note')),
+    unescapeFormula(row.getText('note')),
   );
 }
 
