@@ -45,7 +45,7 @@ export default {
     },
     dateOrder: {
       title: 'Which date is this?',
-      body: 'The file has "{{time}}", which can be read two ways. Your answer applies to every row.',
+      body: 'The file has "{{time}}", which can be read two ways. We\'ll read its other dates the same way.',
       dayFirst: 'Day first',
       monthFirst: 'Month first',
     },

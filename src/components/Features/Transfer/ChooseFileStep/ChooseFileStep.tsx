@@ -2,18 +2,16 @@ import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import errorArt from '../../../../assets/svg/illustration-empty-diary.svg';
-import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import type {FileTask} from '../../../../hooks/useFileTask';
 import Screen from '../../../Layout/Screen';
 import Button from '../../../UI/Button';
-import EmptyState from '../../../UI/EmptyState';
 import IconCaption from '../../../UI/IconCaption';
+import Notice from '../../../UI/Notice';
 import FileProgress from '../FileProgress';
 
 type Props = {
   header: ReactNode;
-  /** The introduction, which progress or an error replaces. */
+  /** The introduction, which the progress of a long task replaces. */
   children: ReactNode;
   caption: string;
   buttonLabel: string;
@@ -33,11 +31,6 @@ export default function ChooseFileStep({
   onChooseFile,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const error = errorCode && {
-    title: t(`transfer.errors.${errorCode}.title`),
-    body: t(`transfer.errors.${errorCode}.body`, {megabytes: maxMegabytes}),
-  };
-  useAnnouncement(isRunning ? null : error?.title);
 
   if (progress) {
     return (
@@ -49,10 +42,13 @@ export default function ChooseFileStep({
 
   const footer = (
     <>
-      <IconCaption icon={ShieldCheckIcon} text={error ? t('transfer.errors.caption') : caption} />
+      <IconCaption
+        icon={ShieldCheckIcon}
+        text={errorCode ? t('transfer.errors.caption') : caption}
+      />
       <Button
         icon={FolderOpenIcon}
-        label={error ? t('transfer.chooseAnotherFile') : buttonLabel}
+        label={errorCode ? t('transfer.chooseAnotherFile') : buttonLabel}
         isLoading={isRunning}
         onPress={onChooseFile}
       />
@@ -61,7 +57,13 @@ export default function ChooseFileStep({
 
   return (
     <Screen header={header} footer={footer}>
-      {error ? <EmptyState illustration={errorArt} {...error} /> : children}
+      {errorCode && !isRunning && (
+        <Notice
+          title={t(`transfer.errors.${errorCode}.title`)}
+          body={t(`transfer.errors.${errorCode}.body`, {megabytes: maxMegabytes})}
+        />
+      )}
+      {children}
     </Screen>
   );
 }
