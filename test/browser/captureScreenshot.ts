@@ -19,7 +19,7 @@ async function waitForTransitions(page: Page) {
 }
 
 async function expectNoSeriousViolations(page: Page) {
-  // axe cannot compute contrast over the SVG gradient. LOOK.md lists the ratios.
+  // axe cannot compute contrast over the SVG gradient. colors.test.ts checks it.
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
     .exclude('.control-panel')
