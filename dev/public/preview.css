@@ -66,3 +66,10 @@ body {
 textarea {
   field-sizing: content;
 }
+/* As on a phone: an inactive tab cannot take focus, and icons do not shrink. */
+[aria-hidden='true'][style*='opacity: 0;'] {
+  visibility: hidden;
+}
+svg {
+  flex-shrink: 0;
+}
