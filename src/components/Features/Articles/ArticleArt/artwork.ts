@@ -27,6 +27,7 @@ export const BACKDROPS_BY_TOPIC: Record<ArticleTopic, string> = {
   sleep: sleepBackdrop,
 };
 
+/** Each subject has a transparent background, so that the backdrop shows around it. */
 export const SUBJECTS_BY_ARTICLE_ID: Record<string, string> = {
   'wake-windows': nightcapArt,
   'safe-sleep': shieldArt,
