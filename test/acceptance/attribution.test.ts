@@ -11,7 +11,7 @@ beforeEach(() => jest.useFakeTimers());
 test('makes no call before the tracking question is answered', async () => {
   const {services} = await createTestStore({state: unasked});
 
-  expect(services.attribution.start).not.toHaveBeenCalled();
+  expect(services.attribution.startCount).toBe(0);
 });
 
 test('makes no call after a denial, at the next launch either', async () => {
@@ -20,7 +20,7 @@ test('makes no call after a denial, at the next launch either', async () => {
   await store.dispatch(saveTrackingChoice(false));
   await launchStore(services);
 
-  expect(services.attribution.start).not.toHaveBeenCalled();
+  expect(services.attribution.startCount).toBe(0);
 });
 
 test('starts when consent is given', async () => {
@@ -28,7 +28,7 @@ test('starts when consent is given', async () => {
 
   await store.dispatch(saveTrackingChoice(true));
 
-  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+  expect(services.attribution.startCount).toBe(1);
 });
 
 test('does not report again at the next launch', async () => {
@@ -37,7 +37,7 @@ test('does not report again at the next launch', async () => {
 
   await launchStore(services);
 
-  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+  expect(services.attribution.startCount).toBe(1);
 });
 
 test('does not report again after all data is deleted', async () => {
@@ -47,16 +47,16 @@ test('does not report again after all data is deleted', async () => {
 
   await launchStore(services);
 
-  expect(services.attribution.start).toHaveBeenCalledTimes(1);
+  expect(services.attribution.startCount).toBe(1);
 });
 
 test('retries a failed report at the next launch', async () => {
   const services = createFakeServices();
-  services.attribution.start.mockRejectedValueOnce(new Error('Network Error'));
+  services.attribution.isReachable = false;
   await createTestStore({services, state: granted});
   await jest.advanceTimersByTimeAsync(100);
 
   await launchStore(services);
 
-  expect(services.attribution.start).toHaveBeenCalledTimes(2);
+  expect(services.attribution.startCount).toBe(2);
 });

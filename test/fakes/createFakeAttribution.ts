@@ -1,5 +1,17 @@
 import type {Attribution} from '../../src/services/attribution/types';
 
-export function createFakeAttribution() {
-  return {start: jest.fn(async () => {})} satisfies Attribution;
+type FakeAttribution = Attribution & {startCount: number; isReachable: boolean};
+
+export function createFakeAttribution(): FakeAttribution {
+  const fake: FakeAttribution = {
+    startCount: 0,
+    isReachable: true,
+    async start() {
+      fake.startCount += 1;
+      if (!fake.isReachable) {
+        throw new Error('The fake attribution server is unreachable');
+      }
+    },
+  };
+  return fake;
 }
