@@ -1,4 +1,4 @@
-// Usage: npx tsx tools/evaluation/evaluateStability.ts <corpus_directory>
+// Usage: npm run --silent evaluate:stability -- <corpus_directory>
 // Measures how often a validation cry keeps its top reason when it is louder, quieter or shifted
 // in time. Exits with 1 when any fraction is below 0.9.
 import {mean} from 'd3-array';
@@ -94,6 +94,6 @@ const [corpusArgument] = process.argv.slice(2);
 if (corpusArgument) {
   evaluateStability(corpusArgument);
 } else {
-  console.error('Usage: npx tsx tools/evaluation/evaluateStability.ts <corpus_directory>');
+  console.error('Usage: npm run --silent evaluate:stability -- <corpus_directory>');
   process.exitCode = 2;
 }

@@ -1,4 +1,4 @@
-// Usage: npx tsx tools/evaluation/tuneDiary.ts <diary_directory>
+// Usage: npm run --silent tune:diary -- <diary_directory>
 // Selects the parameters of both diary models on a grid. The held-out score rates each baby with
 // the parameters that were best for the other babies.
 import {greatest, leastIndex, mean} from 'd3-array';
@@ -102,6 +102,6 @@ const [directoryArgument] = process.argv.slice(2);
 if (directoryArgument) {
   tuneDiaryModels(directoryArgument);
 } else {
-  console.error('Usage: npx tsx tools/evaluation/tuneDiary.ts <diary_directory>');
+  console.error('Usage: npm run --silent tune:diary -- <diary_directory>');
   process.exitCode = 2;
 }

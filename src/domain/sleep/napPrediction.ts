@@ -21,7 +21,7 @@ export type NapParameters = {
   guidelineWeight: number;
 };
 
-/** Selected by `tools/evaluation/tuneDiary.ts`. */
+/** Selected by `npm run tune:diary`. */
 const NAP_PARAMETERS: NapParameters = {
   clockScaleMinutes: 70,
   recentSleepScaleMinutes: 60,

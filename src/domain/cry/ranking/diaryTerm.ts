@@ -28,7 +28,7 @@ export type DiaryParameters = KernelParameters & {
   diaperFactor: number;
 };
 
-/** Selected by `tools/evaluation/tuneDiary.ts`. */
+/** Selected by `npm run tune:diary`. */
 const DIARY_PARAMETERS: DiaryParameters = {
   ownBandwidth: 0.25,
   sharedBandwidth: 0.8,

@@ -3,11 +3,11 @@ import type {ReasonWeights, SoundEvidence} from './types';
 
 type FeatureRange = {low: number; high: number};
 
-// About the 10th and the 90th percentile of the corpus's cries.
-const LOUDNESS_RANGE_DB = {low: -35, high: -12};
-const PITCH_RANGE_HZ = {low: 350, high: 550};
-const REGULARITY_RANGE = {low: 0.35, high: 0.9};
-const PAUSE_RANGE_SECONDS = {low: 0.15, high: 0.7};
+// Each range is centred near the median of the training cries and holds about 80% of them.
+const LOUDNESS_RANGE_DB = {low: -32, high: -10};
+const PITCH_RANGE_HZ = {low: 320, high: 540};
+const REGULARITY_RANGE = {low: 0.25, high: 0.95};
+const PAUSE_RANGE_SECONDS = {low: 0.1, high: 0.7};
 
 /** A cry that favours no reason. */
 export const NEUTRAL_FEATURES: CryFeatures = {
