@@ -17,6 +17,7 @@ export function createBrowserReminders(): Reminders {
       }
       timeoutIds.forEach(timeoutId => window.clearTimeout(timeoutId));
       timeoutIds = reminders.map(({time, title, body}) =>
+        // eslint-disable-next-line no-alert -- The dialog stands in for a system notification.
         window.setTimeout(() => window.alert(`${title}\n${body}`), time.getTime() - Date.now()),
       );
     },

@@ -1,6 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 import {buildSampleEntries} from '../../dev/sampleData/buildSampleEntries';
-import {readStoredData} from '../../src/redux/persistence/readStoredData';
+import {readStoredEntries} from '../diaryScreen';
 import {BABY_ID, buildBaby, buildSleepEntry, DEFAULT_NOW} from '../factories';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {advanceTime, pressControl, renderApp, type RenderOptions} from '../renderApp';
@@ -14,10 +14,6 @@ async function openSleepTab(options?: RenderOptions) {
   const {services} = await renderApp(options);
   await pressControl('Sleep', 'tab');
   return services;
-}
-
-async function readEntries(services: FakeServices) {
-  return Object.values((await readStoredData(services.storage)).entriesByMonth).flat();
 }
 
 describe('countdown', () => {
@@ -63,7 +59,7 @@ describe('wake time', () => {
     await pressControl('Log wake time');
 
     expect(screen.getByRole('timer', {name: /opens in 45 min/})).toBeOnTheScreen();
-    expect(await readEntries(services)).toEqual([]);
+    expect(await readStoredEntries(services)).toEqual([]);
   });
 
   test('reads 23:50, picked at 00:15, as yesterday', async () => {
@@ -97,7 +93,19 @@ describe('sleep timer', () => {
 
     await pressControl('Start nap');
 
-    expect(await readEntries(services)).toMatchObject([lastNap, {type: 'sleep', endAt: null}]);
+    expect(await readStoredEntries(services)).toMatchObject([
+      lastNap,
+      {type: 'sleep', endAt: null},
+    ]);
+  });
+
+  test('does not end a nap with the second half of a double tap', async () => {
+    const services = await openSleepTab({entries: [lastNap]});
+
+    await userEvent.press(screen.getByRole('button', {name: 'Start nap'}));
+    await pressControl('Mila woke up');
+
+    expect(await readStoredEntries(services)).toMatchObject([lastNap, {endAt: null}]);
   });
 
   test('shows how long a sleep that began before the launch has run', async () => {

@@ -2,6 +2,9 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  status: {gap: spacing.md},
-  pane: {flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.md},
+  stack: {gap: spacing.md},
+  columns: {flexDirection: 'row', gap: spacing.md, marginTop: spacing.xl},
+  column: {flex: 1},
+  tabletStatus: {alignSelf: 'center', gap: spacing.lg, width: '100%', maxWidth: 480},
+  pane: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.md},
 });

@@ -7,7 +7,6 @@ import asleepIllustration from '../../../../assets/svg/illustration-asleep.svg';
 import {routes} from '../../../../constants/routes';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import type {DiarySnapshot} from '../../../../domain/sleep/types';
-import {useQuickLog} from '../../../../hooks/useQuickLog';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Button from '../../../UI/Button';
 import ConcentricCircles from '../../../UI/ConcentricCircles';
@@ -17,12 +16,11 @@ import SleepTimer from '../SleepTimer';
 import SleepEstimateCard from './SleepEstimateCard';
 import {styles} from './styles';
 
-type Props = {snapshot: DiarySnapshot; entry: SleepEntry; dialWidth: number};
+type Props = {snapshot: DiarySnapshot; entry: SleepEntry; dialWidth: number; onWake: () => void};
 
-export default function AsleepPane({snapshot, entry, dialWidth}: Props): ReactElement {
+export default function AsleepPane({snapshot, entry, dialWidth, onWake}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {stopSleep} = useQuickLog();
   const babyText = getBabyTextOptions(snapshot.baby);
   return (
     <>
@@ -38,7 +36,7 @@ export default function AsleepPane({snapshot, entry, dialWidth}: Props): ReactEl
       </View>
       <SleepEstimateCard snapshot={snapshot} entry={entry} />
       <View>
-        <Button label={t('sleep.asleep.wokeUp', babyText)} icon={SunIcon} onPress={stopSleep} />
+        <Button label={t('sleep.asleep.wokeUp', babyText)} icon={SunIcon} onPress={onWake} />
         <Button
           label={t('sleep.asleep.changeStart')}
           variant="text"

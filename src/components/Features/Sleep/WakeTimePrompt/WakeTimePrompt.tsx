@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import wakeTimeIllustration from '../../../../assets/svg/illustration-wake-time.svg';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
-import {useQuickLog} from '../../../../hooks/useQuickLog';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Button from '../../../UI/Button';
@@ -12,13 +11,13 @@ import WakeTimeForm from '../WakeTimeForm';
 type Props = {
   /** The last known wake time, when it is too old to count from. */
   staleWakeTime?: Date;
+  onStartNap: () => void;
 };
 
-export default function WakeTimePrompt({staleWakeTime}: Props): ReactElement {
+export default function WakeTimePrompt({staleWakeTime, onStartNap}: Props): ReactElement {
   const {t} = useTranslation();
   const baby = useActiveBaby();
   const {formatDayAndTime} = useTimeFormat();
-  const {startSleep} = useQuickLog();
   return (
     <EmptyState
       illustration={wakeTimeIllustration}
@@ -29,7 +28,7 @@ export default function WakeTimePrompt({staleWakeTime}: Props): ReactElement {
           : t('sleep.wakeTime.body')
       }>
       <WakeTimeForm
-        extraAction={<Button label={t('sleep.startNap')} variant="text" onPress={startSleep} />}
+        extraAction={<Button label={t('sleep.startNap')} variant="text" onPress={onStartNap} />}
       />
     </EmptyState>
   );
