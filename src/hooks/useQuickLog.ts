@@ -50,7 +50,7 @@ export function useQuickLog(onLogged?: () => void): QuickLog {
         const undo = (): Promise<void> => runUndo(() => dispatch(saveChange(inverse)));
         dispatch(dateSelected(null));
         device.playHaptic();
-        showToast({message, action: {label: t('common.undo'), onPress: undo}});
+        showToast({message, action: {label: t('common.undo'), onPress: undo}, isRaised: true});
       }
       onLogged?.();
     });

@@ -2,7 +2,7 @@ import {max} from 'd3-array';
 import type {ReactElement} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import Text from '../Text';
-import {MAX_BAR_HEIGHT, styles} from './styles';
+import {styles} from './styles';
 
 export type Bar = {
   value: number;
@@ -27,6 +27,7 @@ export default function BarChart({label, bars, color, style}: Props): ReactEleme
     <View accessible role="img" aria-label={label} style={[styles.chart, style]}>
       {bars.map(({value, valueLabel, axisLabel, isPartial}, index) => (
         <View key={index} style={styles.column}>
+          <View style={{flexGrow: 1 - value / maxValue}} />
           <Text
             variant="caption"
             weight="semiBold"
@@ -38,7 +39,7 @@ export default function BarChart({label, bars, color, style}: Props): ReactEleme
             style={[
               styles.bar,
               {
-                height: (value / maxValue) * MAX_BAR_HEIGHT,
+                flexGrow: value / maxValue,
                 borderColor: color,
                 backgroundColor: isPartial ? `${color}4D` : color,
               },

@@ -10,7 +10,6 @@ import {useQuickLog} from '../../../../hooks/useQuickLog';
 import {useAppDispatch} from '../../../../hooks/useStore';
 import {getTimerParts, joinQuantityParts} from '../../../../i18n/formatDuration';
 import {pauseFeedTimer, startFeedTimer} from '../../../../redux/thunks/feedTimerThunks';
-import Button from '../../../UI/Button';
 import IconButton from '../../../UI/IconButton';
 import OverlongTimerBanner from '../OverlongTimerBanner';
 import TimerBanner from '../TimerBanner';
@@ -40,19 +39,13 @@ export default function FeedTimerBanner({timer}: Props): ReactElement {
       type="feed"
       caption={t(`diary.timers.feeding.${timer.activeSide ?? 'paused'}`)}
       title={joinQuantityParts(getTimerParts(left + right))}
-      editorParams={EDITOR_PARAMS}>
+      editorParams={EDITOR_PARAMS}
+      onStop={stopFeedTimer}>
       <IconButton
         icon={isPaused ? PlayIcon : PauseIcon}
         isIconFilled
         label={t(isPaused ? 'diary.timers.resumeFeed' : 'diary.timers.pauseFeed')}
         onPress={() => runSave(toggleTimer)}
-      />
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('diary.timers.stop')}
-        accessibilityLabel={t('diary.timers.stopFeed')}
-        onPress={stopFeedTimer}
       />
     </TimerBanner>
   );

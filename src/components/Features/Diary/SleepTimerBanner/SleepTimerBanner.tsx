@@ -7,7 +7,6 @@ import {useNow} from '../../../../hooks/useNow';
 import {useQuickLog} from '../../../../hooks/useQuickLog';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getTimerParts, joinQuantityParts} from '../../../../i18n/formatDuration';
-import Button from '../../../UI/Button';
 import OverlongTimerBanner from '../OverlongTimerBanner';
 import TimerBanner from '../TimerBanner';
 
@@ -28,14 +27,8 @@ export default function SleepTimerBanner({sleep}: Props): ReactElement {
       type="sleep"
       caption={t('diary.timers.asleepSince', {time: formatTime(sleep.startAt)})}
       title={joinQuantityParts(getTimerParts(differenceInSeconds(now, sleep.startAt)))}
-      editorParams={editorParams}>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('diary.timers.stop')}
-        accessibilityLabel={t('diary.timers.stopSleep')}
-        onPress={stopSleep}
-      />
-    </TimerBanner>
+      editorParams={editorParams}
+      onStop={stopSleep}
+    />
   );
 }

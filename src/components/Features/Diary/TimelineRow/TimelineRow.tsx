@@ -56,7 +56,7 @@ export default function TimelineRow({entry, day, now, isFirst, isLast}: Props): 
         <View style={[styles.titles, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
           <Text variant="label">{title}</Text>
           {subtitle ? (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
               {subtitle}
             </Text>
           ) : null}

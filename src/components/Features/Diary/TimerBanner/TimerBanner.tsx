@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {routes, type StackParamList} from '../../../../constants/routes';
 import {entryColors} from '../../../../theme';
+import Button from '../../../UI/Button';
 import Text from '../../../UI/Text';
 import Touchable from '../../../UI/Touchable';
 import EntryIcon from '../EntryIcon';
@@ -14,8 +16,9 @@ type Props = {
   title: string;
   /** The editor that a press on the text opens. */
   editorParams: StackParamList['EntryEditor'];
-  /** The timer's buttons. */
-  children: ReactNode;
+  /** Adds a Stop button after `children`. */
+  onStop?: () => void;
+  children?: ReactNode;
 };
 
 export default function TimerBanner({
@@ -23,8 +26,10 @@ export default function TimerBanner({
   caption,
   title,
   editorParams,
+  onStop,
   children,
 }: Props): ReactElement {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={[styles.banner, {borderColor: entryColors[type]}]}>
@@ -42,6 +47,15 @@ export default function TimerBanner({
         </View>
       </Touchable>
       {children}
+      {onStop && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('diary.timers.stop')}
+          accessibilityLabel={t(`diary.timers.stopLabels.${type}`)}
+          onPress={onStop}
+        />
+      )}
     </View>
   );
 }

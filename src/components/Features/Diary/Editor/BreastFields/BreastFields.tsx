@@ -45,7 +45,7 @@ export default function BreastFields({editor: {feedTimer, isCurrent}}: Props): R
       {!feedTimer && <SideChips value={side.value} onChange={changeSide} />}
       {(isTiming || canStartTimer) && <BreastfeedingTimer timer={feedTimer} />}
       {!feedTimer && !canStartTimer && (
-        <FieldRow minCellWidth={165}>
+        <FieldRow minCellWidth={156}>
           {side.value !== 'right' && (
             <NumberField name="leftMinutes" label={t('diary.editor.sideTime.left')} />
           )}
