@@ -23,8 +23,8 @@ def orthogonalize_matrix(matrix: Tensor) -> Tensor:
 
 
 class Muon(torch.optim.Optimizer):
-    def __init__(self, kernels: list[Tensor], weight_decay: float) -> None:
-        super().__init__(kernels, {"lr": 0.0, "weight_decay": weight_decay})
+    def __init__(self, kernels: list[Tensor], learning_rate: float, weight_decay: float) -> None:
+        super().__init__(kernels, {"lr": learning_rate, "weight_decay": weight_decay})
 
     @torch.no_grad()
     def step(self) -> None:

@@ -19,12 +19,16 @@ from cry_training.features import (
     compute_mel_power,
 )
 from cry_training.sound_classes import SoundClass
-from cry_training.synthesis import synthesize_meow, synthesize_siren
+from cry_training.synthesis import synthesize_meow, synthesize_siren, synthesize_tone
 
 CORPUS_HOP_LENGTH = CORPUS_SAMPLE_RATE // FRAME_RATE
 ROOM_COUNT = 300
 SYNTHETIC_RECORDING_COUNT = 200
-SYNTHESIZERS = {"synthetic_siren": synthesize_siren, "synthetic_meow": synthesize_meow}
+SYNTHESIZERS = {
+    "synthetic_siren": synthesize_siren,
+    "synthetic_tone": synthesize_tone,
+    "synthetic_meow": synthesize_meow,
+}
 TEMPO_RANGE = (0.8, 1.2)
 
 

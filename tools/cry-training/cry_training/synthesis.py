@@ -1,4 +1,4 @@
-"""Synthesizes the cry-like negatives that the corpus lacks: sirens and cat calls."""
+"""Synthesizes the cry-like negatives that the corpus lacks: sirens, tones and cat calls."""
 
 import numpy as np
 from numpy.random import Generator
@@ -40,6 +40,16 @@ def synthesize_siren(random: Generator) -> FloatArray:
     gains = numbers ** -random.uniform(0.3, 2.5) * random.lognormal(0, 0.7, numbers.shape)
     fading = interpolate_contour(random.lognormal(0, 0.35, random.integers(4, 60)), sample_count)
     return ((sinusoids * gains).sum(axis=0) * fading).astype(np.float32)
+
+
+def synthesize_tone(random: Generator) -> FloatArray:
+    """Return a beep, a hum, a whistle or a held note, with or without vibrato."""
+    times = np.arange(0, 0.2 * 30 ** random.random(), 1 / CORPUS_SAMPLE_RATE)
+    vibrato_depth = random.uniform(0.005, 0.04) if random.random() < 0.4 else 0
+    vibrato = 1 + vibrato_depth * np.sin(2 * np.pi * random.uniform(4.5, 6.5) * times)
+    sinusoids, numbers = synthesize_harmonics(220 * 8 ** random.random() ** 1.5 * vibrato)
+    gains = numbers ** -(0.4 * 25 ** random.random()) * random.lognormal(0, 0.7, numbers.shape)
+    return (sinusoids * gains).sum(axis=0).astype(np.float32)
 
 
 def synthesize_meow(random: Generator) -> FloatArray:

@@ -2,23 +2,26 @@
 
 import argparse
 import logging
+from functools import partial
 from pathlib import Path
 
 import numpy as np
 import torch
 from torch import Tensor
 from torch.nn.functional import binary_cross_entropy_with_logits
-from torch.optim.lr_scheduler import OneCycleLR
+from torch.optim.lr_scheduler import LambdaLR
 
 from cry_training.corpus import Corpus, load_corpus
-from cry_training.examples import ExampleGenerator
+from cry_training.examples import Example, ExampleGenerator
 from cry_training.export import export_model
 from cry_training.muon import Muon
 from cry_training.network import TIME_STRIDE, CryDetector
 
 BATCH_SIZE = 32
-LEARNING_RATE = 8e-3
+LEARNING_RATE = 6e-3
 WEIGHT_DECAY = 0.1
+WARMUP_STEP_COUNT = 60
+DECAY_FRACTION = 0.5
 DECISIVE_RANKS = slice(12, 26)
 MIN_LABEL_RATIO = 0.15
 LOG_INTERVAL = 250
@@ -26,9 +29,10 @@ LOG_INTERVAL = 250
 logger = logging.getLogger(__name__)
 
 
-def draw_batch(generator: ExampleGenerator) -> tuple[Tensor, Tensor]:
-    inputs, labels = zip(*(generator.draw_example() for _ in range(BATCH_SIZE)), strict=True)
-    return torch.from_numpy(np.stack(inputs)), torch.from_numpy(np.stack(labels)[:, ::TIME_STRIDE])
+def stack_examples(examples: list[Example]) -> tuple[Tensor, Tensor]:
+    inputs = np.stack([example.network_input for example in examples])
+    labels = np.stack([example.frame_labels[::TIME_STRIDE] for example in examples])
+    return torch.from_numpy(inputs), torch.from_numpy(labels)
 
 
 def compute_losses(logits: Tensor, labels: Tensor) -> Tensor:
@@ -44,25 +48,21 @@ def compute_losses(logits: Tensor, labels: Tensor) -> Tensor:
     return frame_losses + clip_losses * (is_cry | (cry_ratios == 0))
 
 
-def create_schedulers(model: CryDetector, step_count: int) -> list[OneCycleLR]:
+def compute_learning_rate_factor(step: int, step_count: int) -> float:
+    """Warm up, hold, then decay linearly to 0."""
+    return min((step + 1) / WARMUP_STEP_COUNT, 1, (1 - step / step_count) / DECAY_FRACTION)
+
+
+def create_schedulers(model: CryDetector, step_count: int) -> list[LambdaLR]:
     """Schedule Muon for the kernels of the hidden layers and AdamW for the other parameters."""
     kernels = [layer.convolution.weight for layer in model.layers[1:]]
     other_parameters = [item for item in model.parameters() if item not in set(kernels)]
     optimizers = [
-        Muon(kernels, weight_decay=WEIGHT_DECAY),
-        torch.optim.AdamW(other_parameters, weight_decay=0, fused=True),
+        Muon(kernels, LEARNING_RATE, weight_decay=WEIGHT_DECAY),
+        torch.optim.AdamW(other_parameters, LEARNING_RATE, weight_decay=0, fused=True),
     ]
-    return [
-        OneCycleLR(
-            optimizer,
-            LEARNING_RATE,
-            step_count,
-            pct_start=0.05,
-            anneal_strategy="linear",
-            cycle_momentum=False,
-        )
-        for optimizer in optimizers
-    ]
+    schedule = partial(compute_learning_rate_factor, step_count=step_count)
+    return [LambdaLR(optimizer, schedule) for optimizer in optimizers]
 
 
 def train_model(corpus: Corpus, step_count: int, seed: int) -> CryDetector:
@@ -70,18 +70,21 @@ def train_model(corpus: Corpus, step_count: int, seed: int) -> CryDetector:
     generator = ExampleGenerator(corpus, np.random.default_rng(seed))
     model = CryDetector().to(memory_format=torch.channels_last)
     schedulers = create_schedulers(model, step_count)
-    losses = []
+    step_losses = []
     for step in range(1, step_count + 1):
-        inputs, labels = draw_batch(generator)
-        loss = compute_losses(model(inputs), labels).mean()
+        examples = [generator.draw_example() for _ in range(BATCH_SIZE)]
+        inputs, labels = stack_examples(examples)
+        losses = compute_losses(model(inputs), labels)
+        generator.prioritize_hard_negatives(examples, losses.tolist())
+        loss = losses.mean()
         model.zero_grad()
         loss.backward()
         for scheduler in schedulers:
             scheduler.optimizer.step()
             scheduler.step()
-        losses.append(loss.item())
+        step_losses.append(loss.item())
         if step % LOG_INTERVAL == 0:
-            logger.info("step %d: loss %.4f", step, np.mean(losses[-LOG_INTERVAL:]))
+            logger.info("step %d: loss %.4f", step, np.mean(step_losses[-LOG_INTERVAL:]))
     return model
 
 
