@@ -1,5 +1,6 @@
 """Writes the weights that the app bundles, and the reference output that its tests check."""
 
+import base64
 import json
 
 import soundfile
@@ -19,6 +20,13 @@ def serialize_tensor(tensor: Tensor) -> list[float]:
     return [round(value, 5) for value in tensor.flatten().tolist()]
 
 
+def quantize_weights(weights: Tensor) -> dict[str, object]:
+    """Encode as 16-bit integers, which take a third of the bytecode of number literals."""
+    scale = weights.abs().max().item() / torch.iinfo(torch.int16).max
+    integers = (weights / scale).round().numpy().astype("<i2")
+    return {"scale": scale, "int16Base64": base64.b64encode(integers.tobytes()).decode()}
+
+
 def serialize_layer(layer: Layer) -> dict[str, object]:
     convolution = fuse_conv_bn_eval(layer.convolution, layer.normalization)
     band_axis, time_axis = (
@@ -36,7 +44,7 @@ def serialize_layer(layer: Layer) -> dict[str, object]:
         "isResidual": layer.is_residual,
         "biases": serialize_tensor(convolution.bias),
         # Order: kernel frame, kernel band, input channel, output channel.
-        "weights": serialize_tensor(convolution.weight.permute(3, 2, 1, 0)),
+        "weights": quantize_weights(convolution.weight.permute(3, 2, 1, 0)),
     }
 
 

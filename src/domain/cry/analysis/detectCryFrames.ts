@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {range, sum} from 'd3-array';
 import model from '../../../assets/models/cryDetector.json';
 import type {Spectrogram} from '../../audio/types';
@@ -9,12 +10,17 @@ const POWER_FLOOR = 1e-4;
 /** Spectrogram frames per network output. */
 const TIME_STRIDE = model.layers.reduce((stride, layer) => stride * layer.timeAxis.stride, 1);
 
-/** Built for each clip, in a few milliseconds, so that it adds nothing to the app's launch. */
+function decodeWeights({scale, int16Base64}: {scale: number; int16Base64: string}): Float32Array {
+  const integers = new Int16Array(toByteArray(int16Base64).buffer);
+  return new Float32Array(integers).map(integer => integer * scale);
+}
+
+/** Decoded on use, so that the weights add nothing to the app's launch. */
 function loadLayers(): Layer[] {
   return model.layers.map(layer => ({
     ...layer,
     biases: splitIntoBlocks(layer.biases),
-    weights: splitIntoBlocks(layer.weights),
+    weights: splitIntoBlocks(decodeWeights(layer.weights)),
   }));
 }
 
