@@ -1,3 +1,4 @@
+import {sum} from 'd3-array';
 import {createRandom} from '../../../dev/audio/createRandom';
 import {synthesizeTone} from '../../../dev/audio/synthesizeTone';
 import {estimateMedianPitch} from './estimateMedianPitch';
@@ -12,6 +13,18 @@ test.each([250, 457, 1230])('measures a %i Hz tone', frequencyHz => {
     frequencyHz,
     -1,
   );
+});
+
+test.each([
+  ['a strong second harmonic', 480, [0.25, 1]],
+  ['a period between two samples', 762, [1, 1, 1]],
+])('finds the fundamental of a sound with %s', (_, pitchHz, amplitudes) => {
+  const harmonics = amplitudes.map((amplitude, index) =>
+    synthesizeTone({frequencyHz: pitchHz * (index + 1), sampleRate: 8000, amplitude}),
+  );
+  const samples = harmonics[0].map((__, index) => sum(harmonics, harmonic => harmonic[index]));
+
+  expect(estimatePitchHz(samples)).toBeCloseTo(pitchHz, -1);
 });
 
 test('ignores a pitch below the range', () => {

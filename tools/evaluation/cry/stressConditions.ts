@@ -55,6 +55,9 @@ export function createStressConditions(
     return addReverberation(applyBandPass(compressDynamics(programme), 200, 6000), random);
   };
 
+  const raisePitch = (samples: Float32Array): Float32Array =>
+    cropOrLoopSamples(changeSpeed(samples, drawUniform(random, 1.2, 1.7)));
+
   const effects: Record<string, StressCondition['applyEffect']> = {
     'speech at 0-10 dB': samples => addBackground(samples, drawSamples(speech)),
     'television at 0-10 dB': samples =>
@@ -78,8 +81,12 @@ export function createStressConditions(
     {
       name: 'raised-pitch laughter and child speech',
       clips: [...laughter, ...childSpeech.slice(0, laughter.length)],
-      applyEffect: samples =>
-        cropOrLoopSamples(changeSpeed(samples, drawUniform(random, 1.2, 1.7))),
+      applyEffect: raisePitch,
+    },
+    {
+      name: 'raised-pitch cries',
+      clips: filterByCategory(clips, [CRY_CATEGORY]),
+      applyEffect: raisePitch,
     },
   ];
 }

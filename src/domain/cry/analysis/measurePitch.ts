@@ -5,7 +5,7 @@ import {MEL_OPTIONS} from './constants';
 import type {Bout} from './findBouts';
 
 const MAX_PITCH_FRAME_COUNT = 24;
-const PITCH_OPTIONS = {frameLength: MEL_OPTIONS.frameLength, minPitchHz: 200, maxPitchHz: 1500};
+const PITCH_OPTIONS = {frameLength: MEL_OPTIONS.hopLength, minPitchHz: 200, maxPitchHz: 1500};
 
 /** Median pitch in Hz of frames spread evenly over the bouts; 0 when none has a clear pitch. */
 export function measurePitch(clip: AudioClip, bouts: Bout[]): number {
