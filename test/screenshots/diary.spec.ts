@@ -109,7 +109,7 @@ test('sleep editor', async ({page}) => {
   await openDiary(page);
   await openNewEditor(page, 'Sleep');
   await captureScreenshot(page, 'diary-editor-sleep');
-  await page.getByRole('radio', {name: '15 min ago'}).click();
+  await page.getByRole('radio', {name: '15 min'}).click();
   await pressButton(page, 'Start timer');
   await page.getByRole('button', {name: 'Stop timer'}).waitFor();
   await page.getByRole('status').waitFor({state: 'detached'});
