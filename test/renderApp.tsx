@@ -37,10 +37,12 @@ export async function renderApp({
 export async function restartApp(services: FakeServices, now?: string) {
   await screen.unmount();
   jest.clearAllTimers();
+  services.device.removeAppStatusListeners();
   if (now) {
     jest.setSystemTime(new Date(now));
   }
-  await launchApp(services);
+  // The App keeps one store per services object, and a new process has a new one.
+  await launchApp({...services});
 }
 
 /** Presses the control with this accessible name and waits for a transition that it may start. */

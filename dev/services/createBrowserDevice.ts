@@ -10,6 +10,9 @@ const REGION_SETTINGS: Record<'GB' | 'US' | 'DE', RegionSettings> = {
 export function createBrowserDevice(): Device {
   return {
     getRegionSettings: () => REGION_SETTINGS[region.getValue()],
+    // A browser applies a new time zone by itself.
+    hasTimeZoneChanged: () => false,
+    reloadApp: async () => window.location.reload(),
     playHaptic() {},
     hideSplashScreen() {},
     async openUrl(url) {
@@ -20,5 +23,6 @@ export function createBrowserDevice(): Device {
       document.addEventListener('visibilitychange', handleChange);
       return () => document.removeEventListener('visibilitychange', handleChange);
     },
+    interceptBackPress: () => () => {},
   };
 }

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {routes} from '../constants/routes';
+import {useServices} from '../context/ServicesContext';
 import {toCalendarDate} from '../domain/time/calendarDate';
-import {selectCryStatus} from '../redux/selectors/crySelectors';
+import {selectCryStatus, selectIsCryCheckRunning} from '../redux/selectors/crySelectors';
 import {cryOutcomeDismissed, type CryStatus} from '../redux/slices/crySlice';
 import {runCryAnalysis} from '../redux/thunks/cryThunks';
 import {useIsScreenVisible} from './useIsScreenVisible';
@@ -18,9 +19,11 @@ export type CryCheck = {
 export function useCryCheck(): CryCheck {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const {device} = useServices();
   const {requestAccess} = usePremiumGate();
   const isVisible = useIsScreenVisible();
   const status = useAppSelector(selectCryStatus);
+  const isRunning = useAppSelector(selectIsCryCheckRunning);
   const usage = useAppSelector(state => state.cryUsage);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -30,6 +33,12 @@ export function useCryCheck(): CryCheck {
       dispatch(cryOutcomeDismissed());
     }
   }, [dispatch, isVisible]);
+
+  // Cry is the first tab, so Android's back button would otherwise leave the app.
+  useEffect(
+    () => (isRunning ? device.interceptBackPress(() => controllerRef.current?.abort()) : undefined),
+    [device, isRunning],
+  );
 
   async function startCheck(): Promise<void> {
     if (

@@ -4,11 +4,16 @@ import {NewerFormatError} from '../domain/storage/errors';
 import {appLaunched, appStatusChanged} from '../redux/actions';
 import {createDatabase} from '../redux/persistence/createDatabase';
 import {type AppStore, createStore} from '../redux/store';
+import type {Services} from '../services/types';
 
 const SLOW_LOAD_THRESHOLD_MS = 8000;
 
 type LoadState =
   {status: 'loading' | 'slow' | 'unreadable' | 'newerFormat'} | {status: 'ready'; store: AppStore};
+
+// Android remounts the App in the same runtime when it recreates the activity. The first store's
+// listeners and players are still running then, so the new tree must use that store.
+const storesByServices = new WeakMap<Services, AppStore>();
 
 /** Reads the stored data and creates the store. No store exists, so nothing is written, until a read succeeds. */
 export function useStoreLoader(): {loadState: LoadState; retry: () => void} {
@@ -17,8 +22,13 @@ export function useStoreLoader(): {loadState: LoadState; retry: () => void} {
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
+    const existingStore = storesByServices.get(services);
+    if (existingStore) {
+      setLoadState({status: 'ready', store: existingStore});
+      return undefined;
+    }
+
     let isCurrentAttempt = true;
-    let removeStatusListener: (() => void) | undefined;
     const slowTimeout = setTimeout(() => setLoadState({status: 'slow'}), SLOW_LOAD_THRESHOLD_MS);
 
     async function loadStore(): Promise<void> {
@@ -29,10 +39,9 @@ export function useStoreLoader(): {loadState: LoadState; retry: () => void} {
         return;
       }
       const store = await createStore(services, database, storedData);
+      storesByServices.set(services, store);
       store.dispatch(appLaunched());
-      removeStatusListener = services.device.onAppStatusChange(status =>
-        store.dispatch(appStatusChanged(status)),
-      );
+      services.device.onAppStatusChange(status => store.dispatch(appStatusChanged(status)));
       setLoadState({status: 'ready', store});
     }
 
@@ -45,7 +54,6 @@ export function useStoreLoader(): {loadState: LoadState; retry: () => void} {
     return () => {
       isCurrentAttempt = false;
       clearTimeout(slowTimeout);
-      removeStatusListener?.();
     };
   }, [services, attemptCount]);
 

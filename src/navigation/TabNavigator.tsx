@@ -1,6 +1,7 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {routes, type TabParamList} from '../constants/routes';
+import {useTimeZoneReload} from '../hooks/useTimeZoneReload';
 import CryScreen from '../screens/Cry/CryScreen';
 import DiaryScreen from '../screens/Diary/DiaryScreen';
 import SleepScreen from '../screens/Sleep/SleepScreen';
@@ -15,6 +16,9 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export default function TabNavigator(): ReactElement {
+  // No tab has a form, so a reload here discards no input.
+  useTimeZoneReload();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, animation: 'fade'}}>
       <Tab.Screen name={routes.CRY} component={CryScreen} />

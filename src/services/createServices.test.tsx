@@ -23,6 +23,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   readFile: async (path: string) => mockFiles.get(path),
   unlink: async (path: string) => mockFiles.delete(path),
 }));
+jest.mock('expo', () => ({}));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
   AudioModule: {

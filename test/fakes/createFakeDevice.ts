@@ -3,7 +3,11 @@ import type {AppStatus, Device, RegionSettings} from '../../src/services/device/
 export type FakeDevice = Device & {
   regionSettings: RegionSettings;
   openedUrls: string[];
+  reloadCount: number;
+  /** Null while the back button has its default action. */
+  backPressListener: (() => void) | null;
   emitAppStatus(status: AppStatus): void;
+  removeAppStatusListeners(): void;
 };
 
 export function createFakeDevice(): FakeDevice {
@@ -11,8 +15,15 @@ export function createFakeDevice(): FakeDevice {
   const device: FakeDevice = {
     regionSettings: {units: 'metric', uses24HourClock: true, decimalSeparator: '.'},
     openedUrls: [],
+    reloadCount: 0,
+    backPressListener: null,
     emitAppStatus: status => listeners.forEach(listener => listener(status)),
+    removeAppStatusListeners: () => listeners.clear(),
     getRegionSettings: () => device.regionSettings,
+    hasTimeZoneChanged: () => false,
+    async reloadApp() {
+      device.reloadCount += 1;
+    },
     playHaptic() {},
     hideSplashScreen() {},
     async openUrl(url) {
@@ -21,6 +32,12 @@ export function createFakeDevice(): FakeDevice {
     onAppStatusChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    interceptBackPress(listener) {
+      device.backPressListener = listener;
+      return () => {
+        device.backPressListener = null;
+      };
     },
   };
   return device;

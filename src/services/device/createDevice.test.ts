@@ -1,11 +1,12 @@
-import {getLocales} from 'expo-localization';
+import {getCalendars, getLocales} from 'expo-localization';
 import {createDevice} from './createDevice';
 
+jest.mock('expo', () => ({}));
 jest.mock('expo-haptics', () => ({}));
 jest.mock('expo-splash-screen', () => ({preventAutoHideAsync: jest.fn()}));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(),
-  getCalendars: () => [{uses24hourClock: false}],
+  getCalendars: jest.fn(() => [{uses24hourClock: false, timeZone: 'Europe/London'}]),
 }));
 
 test.each([
@@ -21,4 +22,15 @@ test.each([
     uses24HourClock: false,
     decimalSeparator: ',',
   });
+});
+
+test.each([
+  ['Europe/London', false],
+  ['Asia/Tokyo', true],
+])('after a launch in London, reports the time zone %s as changed: %s', (timeZone, expected) => {
+  const device = createDevice();
+
+  jest.mocked(getCalendars).mockReturnValueOnce([{timeZone}] as never);
+
+  expect(device.hasTimeZoneChanged()).toBe(expected);
 });

@@ -1,12 +1,18 @@
+import {reloadAppAsync} from 'expo';
 import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
 import {getCalendars, getLocales} from 'expo-localization';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
-import {AppState, Linking} from 'react-native';
+import {AppState, BackHandler, Linking} from 'react-native';
 import type {Device} from './types';
+
+function getTimeZone(): string | null {
+  return getCalendars()[0].timeZone;
+}
 
 export function createDevice(): Device {
   // The launch screen stays until the stored data has loaded.
   preventAutoHideAsync();
+  const launchTimeZone = getTimeZone();
 
   return {
     getRegionSettings() {
@@ -18,6 +24,8 @@ export function createDevice(): Device {
         decimalSeparator: locale.decimalSeparator ?? '.',
       };
     },
+    hasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
+    reloadApp: () => reloadAppAsync(),
     playHaptic() {
       // Rejects on a device without a vibration motor, where there is nothing to report.
       impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
@@ -27,6 +35,13 @@ export function createDevice(): Device {
     onAppStatusChange(listener) {
       const subscription = AppState.addEventListener('change', status => {
         listener(status === 'active' || status === 'background' ? status : 'inactive');
+      });
+      return () => subscription.remove();
+    },
+    interceptBackPress(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
       });
       return () => subscription.remove();
     },

@@ -7,9 +7,15 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 
 export interface Device {
   getRegionSettings(): RegionSettings;
+  /** True when the system's time zone differs from the one at launch. */
+  hasTimeZoneChanged(): boolean;
+  /** Restarts the JavaScript runtime. */
+  reloadApp(): Promise<void>;
   playHaptic(): void;
   hideSplashScreen(): void;
   openUrl(url: string): Promise<void>;
   /** Returns a function that removes the listener. */
   onAppStatusChange(listener: (status: AppStatus) => void): () => void;
+  /** Calls `listener` instead of Android's back action. Returns a function that removes it. */
+  interceptBackPress(listener: () => void): () => void;
 }
