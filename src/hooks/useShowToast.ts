@@ -1,5 +1,6 @@
-import {useCallback} from 'react';
+import {useCallback, useContext} from 'react';
 import {useToast} from 'react-native-toast-notifications';
+import {ToastPositionContext} from '../context/ToastPositionContext';
 
 export type ToastContent = {
   message: string;
@@ -15,14 +16,16 @@ const DURATION_WITH_ACTION_MS = 7000;
 /** Returns a function that replaces the visible toast. */
 export function useShowToast(): (content: ToastContent) => void {
   const toast = useToast();
+  const setIsRaised = useContext(ToastPositionContext);
   return useCallback(
     content => {
       toast.hideAll();
+      setIsRaised(content.isRaised ?? false);
       toast.show(content.message, {
         data: content,
         duration: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
       });
     },
-    [toast],
+    [setIsRaised, toast],
   );
 }

@@ -18,13 +18,7 @@ const TONES = {
   danger: {Icon: CircleAlertIcon, color: colors.danger},
 };
 
-export default function Toast({
-  message,
-  tone = 'success',
-  action,
-  isRaised = false,
-  onHide,
-}: Props): ReactElement {
+export default function Toast({message, tone = 'success', action, onHide}: Props): ReactElement {
   const {Icon, color} = TONES[tone];
   useAnnouncement(message);
 
@@ -34,7 +28,7 @@ export default function Toast({
   }
 
   return (
-    <View role="status" style={[styles.toast, isRaised && styles.raised]}>
+    <View role="status" style={styles.toast}>
       <Icon size={sizes.icon} color={color} />
       <Text variant="label" style={styles.message}>
         {message}

@@ -15,6 +15,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surfaceBar,
   },
-  raised: {marginBottom: 76},
   message: {flex: 1, padding: spacing.md},
 });

@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ToastProvider as LibraryToastProvider} from 'react-native-toast-notifications';
+import {ToastPositionContext} from '../../../context/ToastPositionContext';
 import type {ToastContent} from '../../../hooks/useShowToast';
 import Toast from '../Toast';
 
@@ -8,6 +9,8 @@ type Props = {children: ReactNode};
 
 // Clears the tab bar and the row of actions above it.
 const BOTTOM_OFFSET = 140;
+// An offset, not a margin: on iOS the library's wrapper view takes the touches in a toast's margin.
+const RAISED_BOTTOM_OFFSET = 216;
 
 function renderToast({data, onHide}: {data?: ToastContent; onHide: () => void}): ReactElement {
   return <Toast message="" {...data} onHide={onHide} />;
@@ -15,12 +18,14 @@ function renderToast({data, onHide}: {data?: ToastContent; onHide: () => void}):
 
 export default function ToastProvider({children}: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isRaised, setIsRaised] = useState(false);
+
   return (
     <LibraryToastProvider
-      offsetBottom={insets.bottom + BOTTOM_OFFSET}
+      offsetBottom={insets.bottom + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET)}
       swipeEnabled={false}
       renderToast={renderToast}>
-      {children}
+      <ToastPositionContext value={setIsRaised}>{children}</ToastPositionContext>
     </LibraryToastProvider>
   );
 }
