@@ -13,8 +13,10 @@ type Props = {
   children?: ReactNode;
   /** Pinned above the content. */
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content. */
   footer?: ReactNode;
+  /** Keeps the content and footer above the keyboard. Other screens stay still behind a sheet's. */
+  hasTextInput?: boolean;
   /** Set it to false when the content has its own list. */
   isScrollable?: boolean;
   /** Uses the full width instead of one centred column. */
@@ -30,6 +32,7 @@ export default function Screen({
   children,
   header,
   footer,
+  hasTextInput = false,
   isScrollable = true,
   isWide = false,
   isDimmed = false,
@@ -57,6 +60,7 @@ export default function Screen({
       {isDimmed && <View style={styles.dimmer} />}
       <KeyboardAvoidingView
         behavior="padding"
+        enabled={hasTextInput}
         keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
         style={styles.fill}>
         <View style={[styles.fill, safeAreaStyle]}>

@@ -38,6 +38,7 @@ export default function AssistantScreen(): ReactElement {
   }
   return (
     <Screen
+      hasTextInput
       isScrollable={false}
       header={<ChatHeader />}
       footer={

@@ -43,6 +43,7 @@ export default function BabyProfileScreen({route}: ScreenProps<'BabyProfile'>): 
 
   return (
     <Screen
+      hasTextInput
       header={<NavigationBar title={t(baby ? 'babies.profile.title' : 'babies.switcher.add')} />}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submit} />}>
       <BabyDetailsFields control={control} />

@@ -32,6 +32,7 @@ export default function BabyDetailsScreen(): ReactElement {
 
   return (
     <Screen
+      hasTextInput
       header={<StepIndicator stepNumber={1} />}
       footer={<Button label={t('common.continue')} isLoading={isSaving} onPress={submit} />}>
       <View style={styles.introduction}>
