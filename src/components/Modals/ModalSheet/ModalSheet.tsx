@@ -26,7 +26,6 @@ export default function ModalSheet({onClose, ...contentProps}: Props): ReactElem
   // The library needs a fixed height, so it slides in a transparent full-height container.
   return (
     <RawBottomSheet
-      key={height}
       ref={sheetRef}
       height={height}
       openDuration={isMotionReduced ? 0 : durationsMs.sheetOpen}
