@@ -3,7 +3,8 @@ import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   container: {flexGrow: 1, justifyContent: 'center', gap: spacing.lg},
-  illustration: {flexGrow: 1, flexBasis: 88, maxHeight: 250},
+  // Yoga ignores a vertical flexBasis inside a scroll view, so the base size is a height.
+  illustration: {flexGrow: 1, height: 88, maxHeight: 250},
   text: {
     alignSelf: 'center',
     gap: spacing.sm,

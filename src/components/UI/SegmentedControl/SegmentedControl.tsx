@@ -11,6 +11,8 @@ type Props<Value> = {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes the segments to their labels. Set it in a row, where Yoga gives stretched ones the row's whole width. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -19,6 +21,7 @@ export default function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isCompact = false,
   style,
 }: Props<Value>): ReactElement {
   return (
@@ -31,7 +34,7 @@ export default function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, !isCompact && styles.stretchedTarget]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"

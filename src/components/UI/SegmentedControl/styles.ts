@@ -1,16 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../../theme';
 
+const MIN_SEGMENT_WIDTH = 82;
+
 export const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: radii.full, backgroundColor: colors.surfaceInset},
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 82,
-    minWidth: 82,
-    minHeight: sizes.touchTarget,
-    padding: spacing.xs,
-  },
+  target: {minWidth: MIN_SEGMENT_WIDTH, minHeight: sizes.touchTarget, padding: spacing.xs},
+  stretchedTarget: {flexGrow: 1, flexBasis: MIN_SEGMENT_WIDTH},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

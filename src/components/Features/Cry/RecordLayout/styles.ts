@@ -7,6 +7,6 @@ export const styles = StyleSheet.create({
   container: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md},
   centered: {justifyContent: 'center', gap: spacing.xxl},
   heading: {gap: spacing.xs},
-  circles: {flexGrow: 1, flexBasis: 190, maxHeight: MAX_CIRCLES_SIZE},
+  circles: {flexGrow: 1, height: 190, maxHeight: MAX_CIRCLES_SIZE},
   layer: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center'},
 });

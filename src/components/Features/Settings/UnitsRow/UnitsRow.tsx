@@ -26,6 +26,7 @@ export default function UnitsRow(): ReactElement {
       trailing={
         <SegmentedControl
           label={t('settings.units.title')}
+          isCompact
           options={options}
           value={selectedUnits}
           onChange={units => runSave(() => dispatch(saveSettings({units})))}
