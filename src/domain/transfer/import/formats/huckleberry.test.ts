@@ -41,6 +41,7 @@ test.each([
 test.each([
   ['Meds,2017-03-14 09:00,,,0.5ml,Vitamin D,,', {name: 'Vitamin D', amount: '0.5ml'}],
   ['Feed,2017-03-14 09:00,2017-03-14 09:00,00:00,00:00R,Breast,,', {type: 'feed', endAt: null}],
+  ['feed,2017-03-14 09:00,,,Breast,,,', {method: 'breast', side: null}],
   ['Feed,2017-03-14 09:00,,,120 ml,Bottle,,', {amountMl: 120}],
 ])('imports %s', async (line, expected) => {
   const {entries} = await previewLines(HUCKLEBERRY_HEADER, line);

@@ -45,7 +45,7 @@ function parseSideSeconds(sideTexts: string[], suffix: 'L' | 'R'): number | null
 
 function parseBreastFeed(row: Row): Activity {
   const sideTexts = [row.getText(START_CONDITION), row.getText(END_CONDITION)];
-  const unreadableText = sideTexts.find(text => !/^$|^Null |[LR]$/.test(text));
+  const unreadableText = sideTexts.find(text => /\d[^LR]*$/.test(text));
   if (unreadableText) {
     rejectRow('unreadableValue', unreadableText);
   }
@@ -66,7 +66,9 @@ function parseBottleFeed(row: Row): Activity {
 }
 
 function parseFeed(row: Row): Activity {
-  const method = parseKeyword(row.getText(START_LOCATION), ['breast', 'bottle']);
+  // Some files name the method in Start Condition and leave Start Location empty.
+  const methodText = row.getText(START_LOCATION) || row.getText(START_CONDITION);
+  const method = parseKeyword(methodText, ['breast', 'bottle']);
   return method === 'breast' ? parseBreastFeed(row) : parseBottleFeed(row);
 }
 
