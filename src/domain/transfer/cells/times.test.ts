@@ -1,4 +1,4 @@
-import {parseTime} from './times';
+import {createTimeParser} from './times';
 
 beforeEach(() => setTimeZone('America/New_York'));
 
@@ -14,23 +14,25 @@ test.each([
   ['14.03.2017 19.42', '2017-03-14T19:42'],
   ['4 Mar 2017 19:42', '2017-03-04T19:42'],
   ['3/3/17 9:00', '2017-03-03T09:00'],
+  ['2017-03-12 09:00', '2017-03-12T13:00Z'],
+  ['2017-11-05 09:00', '2017-11-05T14:00Z'],
   ['2024-02-29 09:00', '2024-02-29T09:00'],
   ['2017-03-14T19:42:00.123+05:30', '2017-03-14T14:12:00.123Z'],
   ['2017-03-14T19:42:00-03:30', '2017-03-14T23:12Z'],
   ['2017-03-14T19:42:00Z', '2017-03-14T19:42Z'],
 ])('parses %s', (text, expected) => {
-  expect(new Date(parseTime(text, null))).toEqual(new Date(expected));
+  expect(new Date(createTimeParser(null)(text))).toEqual(new Date(expected));
 });
 
 test.each([
   ['dayFirst', '2017-03-04T16:10'],
   ['monthFirst', '2017-04-03T16:10'],
 ] as const)('reads 4/3/17 in the order %s', (dateOrder, expected) => {
-  expect(new Date(parseTime('4/3/17 4:10 pm', dateOrder))).toEqual(new Date(expected));
+  expect(new Date(createTimeParser(dateOrder)('4/3/17 4:10 pm'))).toEqual(new Date(expected));
 });
 
 test('does not guess the order of day and month', () => {
-  expect(() => parseTime('4/3/17 4:10 pm', null)).toThrow('ambiguousDate');
+  expect(() => createTimeParser(null)('4/3/17 4:10 pm')).toThrow('ambiguousDate');
 });
 
 test.each([
@@ -42,5 +44,5 @@ test.each([
   '42808.82',
   '1970-01-01 00:00',
 ])('rejects "%s"', text => {
-  expect(() => parseTime(text, 'dayFirst')).toThrow('unreadableTime');
+  expect(() => createTimeParser('dayFirst')(text)).toThrow('unreadableTime');
 });

@@ -1,15 +1,19 @@
-import {millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
+import {millisecondsInDay, millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
 import {isExists} from 'date-fns/isExists';
 import {rejectRow} from '../errors';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** Returns epoch milliseconds, or throws `RowError`. */
+export type ParseTime = (text: string) => number;
+
+type Day = {utcStartMs: number; getLocalTimeMs: (minuteOfDay: number) => number};
+
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MIN_YEAR = 2000;
-const MIN_DAYS_IN_MONTH = 28;
 
-const DATE = /(\d{1,4})[./\s-]+(\d{1,2}|[a-z]{3,9})[./\s-]+(\d{1,4})/;
+const DATE = /(\d{1,4}[./\s-]+(?:\d{1,2}|[a-z]{3,9})[./\s-]+\d{1,4})/;
 const CLOCK = /([01]?\d|2[0-3])[:.]([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?/;
 const MERIDIEM = /([ap])\.?\s?m\.?/;
 const UTC_OFFSET = /(Z|[+-]\d\d:?\d\d)/;
@@ -63,21 +67,8 @@ function isMonthFirst(text: string, fileOrder: DateOrder | null): boolean {
   return order === 'monthFirst';
 }
 
-function isValidDate(year: number, monthIndex: number, day: number): boolean {
-  const isValidMonth = year >= MIN_YEAR && monthIndex >= 0 && monthIndex < MONTH_NAMES.length;
-  return isValidMonth && day >= 1 && (day <= MIN_DAYS_IN_MONTH || isExists(year, monthIndex, day));
-}
-
-/**
- * Returns epoch milliseconds. A time without an offset is in the current time zone. `fileOrder`
- * resolves a date such as 4/3/17.
- *
- * date-fns' `parse` needs the format in advance, and these files declare none.
- */
-export function parseTime(text: string, fileOrder: DateOrder | null): number {
-  const match = TIME_PATTERN.exec(text) ?? rejectRow('unreadableTime', text);
-  const [, first, second, third, hourText, minuteText, seconds = 0, meridiem, offset] = match;
-
+function parseDay(text: string, fileOrder: DateOrder | null): Day {
+  const [first, second, third] = text.split(/[./\s-]+/);
   let date = {year: first, month: second, day: third};
   if (first.length < 4) {
     date = isMonthFirst(text, fileOrder)
@@ -87,15 +78,40 @@ export function parseTime(text: string, fileOrder: DateOrder | null): number {
   const year = Number(date.year) + (date.year.length === 2 ? MIN_YEAR : 0);
   const monthIndex = parseMonthIndex(date.month);
   const day = Number(date.day);
-  if (!isValidDate(year, monthIndex, day)) {
+  if (year < MIN_YEAR || !isExists(year, monthIndex, day)) {
     rejectRow('unreadableTime', text);
   }
 
-  const hour = parseHour(hourText, meridiem);
-  const minute = Number(minuteText);
-  const minuteStartMs = offset
-    ? Date.UTC(year, monthIndex, day, hour, minute) -
-      parseOffsetMinutes(offset) * millisecondsInMinute
-    : new Date(year, monthIndex, day, hour, minute).getTime();
-  return minuteStartMs + Math.round(Number(seconds) * millisecondsInSecond);
+  const localStartMs = new Date(year, monthIndex, day).getTime();
+  const hasClockChange =
+    new Date(year, monthIndex, day + 1).getTime() - localStartMs !== millisecondsInDay;
+  return {
+    utcStartMs: Date.UTC(year, monthIndex, day),
+    getLocalTimeMs: minuteOfDay =>
+      hasClockChange
+        ? new Date(year, monthIndex, day, 0, minuteOfDay).getTime()
+        : localStartMs + minuteOfDay * millisecondsInMinute,
+  };
+}
+
+/**
+ * A time without an offset is in the current time zone. `fileOrder` resolves a date such as 4/3/17.
+ *
+ * date-fns' `parse` needs the format in advance, and these files declare none. Days are cached,
+ * because each time zone lookup is slow on Hermes.
+ */
+export function createTimeParser(fileOrder: DateOrder | null): ParseTime {
+  const daysByText = new Map<string, Day>();
+  return text => {
+    const match = TIME_PATTERN.exec(text) ?? rejectRow('unreadableTime', text);
+    const [, dateText, hourText, minuteText, seconds = 0, meridiem, offset] = match;
+    const day = daysByText.get(dateText) ?? parseDay(dateText, fileOrder);
+    daysByText.set(dateText, day);
+
+    const minuteOfDay = parseHour(hourText, meridiem) * 60 + Number(minuteText);
+    const minuteStartMs = offset
+      ? day.utcStartMs + (minuteOfDay - parseOffsetMinutes(offset)) * millisecondsInMinute
+      : day.getLocalTimeMs(minuteOfDay);
+    return minuteStartMs + Math.round(Number(seconds) * millisecondsInSecond);
+  };
 }

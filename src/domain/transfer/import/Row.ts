@@ -1,6 +1,6 @@
 import {normalizeKeyword} from '../cells/keywords';
 import {type Dimension, parseOptionalQuantity} from '../cells/quantities';
-import {type DateOrder, parseTime} from '../cells/times';
+import type {ParseTime} from '../cells/times';
 
 /** Keyed by normalized name: "Left duration (min)" is `leftduration`, with the unit `min`. */
 export type Columns = Map<string, {index: number; unit: string}>;
@@ -16,25 +16,31 @@ export function parseColumns(header: string[]): Columns {
   return columns;
 }
 
-/** Reads the cells of one record by column name. A missing column or cell reads as empty. */
+/** A missing column or cell reads as empty. */
+export function getCellText(cells: string[], columns: Columns, columnName: string): string {
+  const column = columns.get(columnName);
+  const cell = column && cells[column.index];
+  return cell ? cell.trim() : '';
+}
+
+/** Reads the cells of one record by column name. */
 export class Row {
   private readonly cells: string[];
   private readonly columns: Columns;
-  private readonly dateOrder: DateOrder | null;
+  private readonly parseTime: ParseTime;
 
-  constructor(cells: string[], columns: Columns, dateOrder: DateOrder | null) {
+  constructor(cells: string[], columns: Columns, parseTime: ParseTime) {
     this.cells = cells;
     this.columns = columns;
-    this.dateOrder = dateOrder;
+    this.parseTime = parseTime;
   }
 
   getText(columnName: string): string {
-    const column = this.columns.get(columnName);
-    return (column && this.cells[column.index]?.trim()) ?? '';
+    return getCellText(this.cells, this.columns, columnName);
   }
 
   getTimeMs(columnName: string): number {
-    return parseTime(this.getText(columnName), this.dateOrder);
+    return this.parseTime(this.getText(columnName));
   }
 
   getOptionalTimeMs(columnName: string): number | null {

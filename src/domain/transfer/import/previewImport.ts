@@ -2,7 +2,7 @@ import {rollup, sum} from 'd3-array';
 import {isRunningSleep} from '../../diary/runningSleep';
 import type {Entry, EntryDraft} from '../../diary/types';
 import {validateEntry} from '../../diary/validateEntry';
-import type {DateOrder} from '../cells/times';
+import {createTimeParser, type ParseTime} from '../cells/times';
 import {getContentKey} from '../contentKey';
 import {RowError, type SkipReason} from '../errors';
 import {normalizeName} from '../normalizeName';
@@ -62,13 +62,13 @@ function isOtherBaby(row: Row, {babyName}: ImportAnswers): boolean {
 function parseRecord(
   record: CsvRecord,
   table: ImportTable,
-  dateOrder: DateOrder | null,
+  parseTime: ParseTime,
   {answers, now}: ImportOptions,
 ): EntryDraft | Rejection {
   if (record.isMalformed) {
     return {reason: 'malformedRow'};
   }
-  const row = new Row(record.cells, table.columns, dateOrder);
+  const row = new Row(record.cells, table.columns, parseTime);
   if (isOtherBaby(row, answers)) {
     return {reason: 'otherBaby'};
   }
@@ -131,8 +131,9 @@ export async function previewImport(
 
   function addRecords(table: ImportTable, records: CsvRecord[]): void {
     const dateOrder = inferDateOrder(table, tables) ?? options.answers.dateOrder ?? null;
+    const parseTime = createTimeParser(dateOrder);
     for (const record of records) {
-      const draft = parseRecord(record, table, dateOrder, options);
+      const draft = parseRecord(record, table, parseTime, options);
       const result = 'reason' in draft ? draft : deduplicate(draft);
       if ('reason' in result) {
         skippedRows.push(buildSkippedRow(table.fileName, record, result));

@@ -1,5 +1,5 @@
 import {group} from 'd3-array';
-import {DATE_ORDERS, type DateOrder, parseTime} from '../cells/times';
+import {createTimeParser, DATE_ORDERS, type DateOrder} from '../cells/times';
 import {RowError} from '../errors';
 import {normalizeName} from '../normalizeName';
 import type {ImportAnswers, ImportQuestion, ImportSource, ImportTable} from './types';
@@ -21,7 +21,7 @@ function findDateOrderQuestion(tables: ImportTable[]): ImportQuestion | null {
     try {
       const readings = DATE_ORDERS.map(dateOrder => ({
         dateOrder,
-        timeMs: parseTime(timeText, dateOrder),
+        timeMs: createTimeParser(dateOrder)(timeText),
       }));
       return {kind: 'dateOrder', timeText, readings};
     } catch (error) {

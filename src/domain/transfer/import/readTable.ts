@@ -4,7 +4,7 @@ import {matchBabyTrackerHeader} from './formats/babyTracker';
 import {matchHuckleberryHeader} from './formats/huckleberry';
 import {matchHushletHeader} from './formats/hushlet';
 import {readCsvRecords} from './readCsvRecords';
-import {Row} from './Row';
+import {getCellText} from './Row';
 import type {CsvRecord, ImportTable, TableLayout} from './types';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -54,8 +54,7 @@ function scanRecords(
   const ambiguousTimes: string[] = [];
   const babyNames = new Set<string>();
   for (const {cells} of records) {
-    const row = new Row(cells, columns, null);
-    const timeText = row.getText(startColumn);
+    const timeText = getCellText(cells, columns, startColumn);
     const order = detectDateOrder(timeText);
     if (order === 'ambiguous') {
       ambiguousTimes.push(timeText);
@@ -64,7 +63,7 @@ function scanRecords(
     }
     // A row without a time, such as a totals row, names no baby.
     if (timeText) {
-      babyNames.add(row.getText('baby'));
+      babyNames.add(getCellText(cells, columns, 'baby'));
     }
   }
   return {
