@@ -4,7 +4,7 @@ import {spacing} from '../../../theme';
 export const styles = StyleSheet.create({
   content: {justifyContent: 'center'},
   // The illustration takes the free height first; the spacer takes the rest.
-  hero: {flexGrow: 100, flexBasis: 72, maxHeight: 236},
+  hero: {flexGrow: 100, height: 72, maxHeight: 236},
   illustration: {flex: 1},
   closeButton: {position: 'absolute', top: 0, right: 0},
   help: {
