@@ -7,9 +7,6 @@ export const FORMAT_VERSION_KEY = 'formatVersion';
 export const STATE_KEY = 'state';
 const MONTH_KEY_PREFIX = 'entries/';
 
-/** Android cannot read a value above 2 MB. A month of twins is about 0.4 MB. */
-const MAX_MONTH_JSON_LENGTH = 1_800_000;
-
 export function toMonthStorageKey(monthKey: MonthKey): string {
   return `${MONTH_KEY_PREFIX}${monthKey}`;
 }
@@ -35,12 +32,4 @@ export function parseMonth(json: string | null): Entry[] {
     throw new Error('Expected the stored month to be an array of entries');
   }
   return value;
-}
-
-export function serializeMonth(entries: Entry[]): string {
-  const json = JSON.stringify(entries);
-  if (json.length > MAX_MONTH_JSON_LENGTH) {
-    throw new Error(`A month of ${json.length} characters exceeds ${MAX_MONTH_JSON_LENGTH}`);
-  }
-  return json;
 }

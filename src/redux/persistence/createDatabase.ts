@@ -1,11 +1,11 @@
 import type {EntriesByMonth, MonthKey} from '../../domain/diary/types';
 import {UnreadableMonthError} from '../../domain/storage/errors';
 import type {PersistedState} from '../../domain/storage/persistedState';
+import {serializeMonth} from '../../domain/storage/serializeMonth';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   listStoredMonths,
-  serializeMonth,
   STATE_KEY,
   toMonthStorageKey,
 } from '../../domain/storage/storageFormat';
