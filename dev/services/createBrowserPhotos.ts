@@ -1,5 +1,4 @@
 import {fromByteArray, toByteArray} from 'base64-js';
-import type {Files} from '../../src/services/files/types';
 import type {Photos, PickPhotoResult} from '../../src/services/photos/types';
 import {photoPicker} from '../controls/photoControls';
 import {openFileDialog} from './openFileDialog';
@@ -57,7 +56,7 @@ async function pickPhoto(): Promise<PickPhotoResult> {
   return {status: 'picked', fileName};
 }
 
-export function createBrowserPhotos(_files: Files): Photos {
+export function createBrowserPhotos(): Photos {
   return {
     pickPhoto,
     getPhotoUri: fileName =>

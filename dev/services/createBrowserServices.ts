@@ -25,7 +25,7 @@ export function createBrowserServices(): Services {
     filePicker: createBrowserFilePicker(),
     files,
     permissions: createBrowserPermissions(),
-    photos: createBrowserPhotos(files),
+    photos: createBrowserPhotos(),
     player: createBrowserPlayer(),
     recorder: createBrowserRecorder(files),
     reminders: createBrowserReminders(),

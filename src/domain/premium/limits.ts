@@ -2,7 +2,7 @@ import type {CryUsage} from '../cry/types';
 import type {CalendarDate} from '../time/types';
 
 export const FREE_CRY_CHECKS_PER_DAY = 3;
-export const FREE_MILESTONE_COUNT = 4;
+const FREE_MILESTONE_COUNT = 4;
 
 /** Everything that can need Premium. Sounds and articles carry their own `premium` flag. */
 export type GatedFeature =

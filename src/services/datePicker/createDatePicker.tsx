@@ -17,13 +17,12 @@ function IosPickerView({title, onChange, ...pickerProps}: PickerViewProps): Reac
 
 function openAndroidDialog(
   mode: 'date' | 'time',
-  {value, minimumDate, maximumDate}: DatePickerRequest,
+  {value, maximumDate}: DatePickerRequest,
 ): Promise<Date | null> {
   return new Promise(resolve => {
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
       maximumDate,
       onValueChange: (_event, pickedValue) => resolve(pickedValue),
       onDismiss: () => resolve(null),

@@ -4,7 +4,6 @@ export type DatePickerRequest = {
   title: string;
   mode: 'date' | 'time' | 'datetime';
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
 };
 

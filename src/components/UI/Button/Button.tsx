@@ -13,7 +13,6 @@ type Props = {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconComponent;
-  iconColor?: string;
   /** Fills the icon, for play, pause and stop. */
   isIconFilled?: boolean;
   isCompact?: boolean;
@@ -37,7 +36,6 @@ export default function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
-  iconColor,
   isIconFilled = false,
   isCompact = variant === 'text' || variant === 'link',
   isDisabled = false,
@@ -46,7 +44,7 @@ export default function Button({
   style,
 }: Props): ReactElement {
   const {background, content} = VARIANT_COLORS[variant];
-  const tint = iconColor ?? colors[content];
+  const tint = colors[content];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -59,7 +57,7 @@ export default function Button({
         {backgroundColor: colors[background]},
         style,
       ]}>
-      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={tint} />}
       {Icon && !isLoading && <Icon size={20} color={tint} fill={isIconFilled ? tint : 'none'} />}
       <Text
         variant={isCompact ? 'label' : 'title3'}

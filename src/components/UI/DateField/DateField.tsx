@@ -10,18 +10,10 @@ import PickerField from '../PickerField';
 
 type Props = FieldProps & {
   value: CalendarDate | null;
-  minimumDate?: Date;
-  maximumDate?: Date;
   onChange: (value: CalendarDate) => void;
 };
 
-export default function DateField({
-  value,
-  minimumDate,
-  maximumDate,
-  onChange,
-  ...fieldProps
-}: Props): ReactElement {
+export default function DateField({value, onChange, ...fieldProps}: Props): ReactElement {
   const {t} = useTranslation();
   const pickDate = usePickDate();
 
@@ -30,8 +22,6 @@ export default function DateField({
       title: fieldProps.label,
       mode: 'date',
       value: value ? getDayStart(value) : new Date(),
-      minimumDate,
-      maximumDate,
     });
     if (pickedDate) {
       onChange(toCalendarDate(pickedDate));

@@ -10,7 +10,7 @@ type Props = {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'inset' | 'plain';
+  variant?: 'primary' | 'secondary' | 'plain';
   iconColor?: string;
   isIconFilled?: boolean;
   size?: number;

@@ -5,6 +5,5 @@ export const styles = StyleSheet.create({
   button: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.full},
   primary: {backgroundColor: colors.primary},
   secondary: {backgroundColor: colors.controlBackground},
-  inset: {backgroundColor: colors.surfaceInset},
   plain: {backgroundColor: colors.transparent},
 });
