@@ -1,4 +1,5 @@
 import type {BabyProfile} from '../../src/domain/babies/types';
+import {FREE_ENTITLEMENT} from '../../src/domain/premium/entitlement';
 import type {Settings} from '../../src/domain/settings/types';
 import type {PersistedState} from '../../src/domain/storage/persistedState';
 import {initialSettings} from '../../src/redux/slices/settingsSlice';
@@ -20,7 +21,7 @@ export function buildOnboardedState(
     mixes: [],
     milestones: [],
     chat: [],
-    entitlement: {premium: false, plan: null, expiresAt: null, inTrial: false, checkedAt: null},
+    entitlement: {...FREE_ENTITLEMENT, checkedAt: null},
     ...overrides,
     settings: {
       ...initialSettings,

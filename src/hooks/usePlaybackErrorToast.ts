@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {joinLayerTitles} from '../domain/sounds/catalogue';
+import {selectIsInForeground} from '../redux/selectors/appSelectors';
 import {failureReported} from '../redux/slices/playbackSlice';
 import {useShowToast} from './useShowToast';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -11,7 +12,7 @@ export function usePlaybackErrorToast(): void {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const failedLayers = useAppSelector(state => state.playback.failedLayers);
-  const isInForeground = useAppSelector(state => state.app.isInForeground);
+  const isInForeground = useAppSelector(selectIsInForeground);
 
   useEffect(() => {
     if (isInForeground && failedLayers.length > 0) {

@@ -6,7 +6,7 @@ import {routes} from '../../../../constants/routes';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
-import {selectBabies} from '../../../../redux/selectors/babySelectors';
+import {selectHasSeveralBabies} from '../../../../redux/selectors/babySelectors';
 import NavigationBar from '../../../Layout/NavigationBar';
 import IconButton from '../../../UI/IconButton';
 
@@ -14,7 +14,7 @@ export default function ChatHeader(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {name} = getBabyTextOptions(useActiveBaby());
-  const hasSeveralBabies = useAppSelector(selectBabies).length > 1;
+  const hasSeveralBabies = useAppSelector(selectHasSeveralBabies);
   return (
     <NavigationBar
       title={hasSeveralBabies ? t('assistant.titleForBaby', {name}) : t('assistant.title')}

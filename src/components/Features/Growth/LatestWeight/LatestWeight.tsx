@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {WeightPoint} from '../../../../domain/growth/weightHistory';
+import {GRAMS_PER_KG} from '../../../../domain/units/conversion';
 import {useNow} from '../../../../hooks/useNow';
 import {useUnitFormat} from '../../../../hooks/useUnitFormat';
 import type {QuantityPart} from '../../../../i18n/formatDuration';
@@ -20,7 +21,7 @@ export default function LatestWeight({latest, previous}: Props): ReactElement {
   const {getWeightParts, getMassParts} = useUnitFormat();
 
   function getChangeParts(changeKg: number): QuantityPart[] {
-    const [{value, unit}] = getMassParts(1000 * Math.abs(changeKg));
+    const [{value, unit}] = getMassParts(GRAMS_PER_KG * Math.abs(changeKg));
     return [{value: `${changeKg < 0 ? '−' : '+'}${value}`, unit}];
   }
 
