@@ -1,6 +1,6 @@
 import {type Control, createControl} from './createControl';
 
-export const assistantFaultControl = createControl('assistantFault', 'Assistant fault', [
+export const assistantFault = createControl('assistantFault', 'Assistant fault', [
   'none',
   'offline',
   'timeout',
@@ -10,4 +10,4 @@ export const assistantFaultControl = createControl('assistantFault', 'Assistant 
   'unavailable',
 ]);
 
-export const assistantControls: Control[] = [assistantFaultControl];
+export const assistantControls: Control[] = [assistantFault];

@@ -2,7 +2,7 @@ import {AssistantError} from '../../src/domain/assistant/errors';
 import {apiClient} from '../../src/services/api/apiClient';
 import {createAssistant} from '../../src/services/assistant/createAssistant';
 import type {Assistant} from '../../src/services/assistant/types';
-import {assistantFaultControl} from '../controls/assistantControls';
+import {assistantFault} from '../controls/assistantControls';
 import {DEVELOPMENT_SERVER_PORT, SERVER_PORT_KEY} from '../serverPort';
 
 /** The real client, connected to the development server, with the control panel's faults. */
@@ -12,7 +12,7 @@ export function createBrowserAssistant(): Assistant {
   const assistant = createAssistant();
   return {
     async askQuestion(request) {
-      const fault = assistantFaultControl.getValue();
+      const fault = assistantFault.getValue();
       if (fault !== 'none') {
         throw new AssistantError(fault);
       }

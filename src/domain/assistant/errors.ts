@@ -5,6 +5,7 @@ export class AssistantError extends Error {
 
   constructor(code: AssistantErrorCode, options?: ErrorOptions) {
     super(`Assistant request failed with code ${code}`, options);
+    this.name = 'AssistantError';
     this.code = code;
   }
 }

@@ -4,6 +4,7 @@ export class IncompletePurchaseError extends Error {
 
   constructor(reason: IncompletePurchaseError['reason']) {
     super(`Purchase is ${reason}`);
+    this.name = 'IncompletePurchaseError';
     this.reason = reason;
   }
 }

@@ -32,14 +32,14 @@ export default function ConfirmationSheet({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  function confirm(): void {
+  function confirmAction(): void {
     onClose();
     onConfirm();
   }
 
   const footer = (
     <>
-      <Button variant="destructive" label={confirmLabel} onPress={confirm} />
+      <Button variant="destructive" label={confirmLabel} onPress={confirmAction} />
       <Button variant="secondary" label={cancelLabel} onPress={onClose} />
     </>
   );

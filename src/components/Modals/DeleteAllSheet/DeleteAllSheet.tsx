@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {sum} from 'd3-array';
 import DownloadIcon from 'lucide-react-native/icons/download';
-import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -44,7 +44,7 @@ export default function DeleteAllSheet({onConfirm, onClose}: Props): ReactElemen
 
   return (
     <ConfirmationSheet
-      icon={Trash2Icon}
+      icon={TrashIcon}
       title={t('settings.deletion.title')}
       body={t('settings.deletion.body')}
       confirmLabel={t('settings.deletion.confirm')}

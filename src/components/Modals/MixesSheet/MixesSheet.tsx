@@ -2,7 +2,7 @@ import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import asleepIllustration from '../../../assets/svg/illustration-asleep.svg';
+import asleepArt from '../../../assets/svg/illustration-asleep.svg';
 import type {Mix} from '../../../domain/sounds/types';
 import {useMixNameForm} from '../../../hooks/useMixNameForm';
 import {useSaveTask} from '../../../hooks/useSaveTask';
@@ -64,7 +64,7 @@ export default function MixesSheet(): ReactElement {
       {mixes.length > 0 && <MixList mixes={mixes} onRename={setMixToRename} />}
       {mixes.length === 0 && !canSave && (
         <EmptyState
-          illustration={asleepIllustration}
+          illustration={asleepArt}
           title={t('sounds.mixes.emptyTitle')}
           body={t('sounds.mixes.emptyBody')}
         />

@@ -3,7 +3,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import illustration from '../../../assets/svg/illustration-premium.svg';
+import premiumArt from '../../../assets/svg/illustration-premium.svg';
 import HelpLink from '../../../components/Features/Help/HelpLink';
 import ActiveSubscription from '../../../components/Features/Premium/ActiveSubscription';
 import BenefitList from '../../../components/Features/Premium/BenefitList';
@@ -35,7 +35,7 @@ export default function PaywallScreen(): ReactElement {
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.hero}>
-        <Illustration xml={illustration} style={styles.illustration} />
+        <Illustration xml={premiumArt} style={styles.illustration} />
         <IconButton
           icon={XIcon}
           label={t('common.close')}

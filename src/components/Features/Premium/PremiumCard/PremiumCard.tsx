@@ -3,7 +3,7 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import illustration from '../../../../assets/svg/illustration-asleep.svg';
+import premiumArt from '../../../../assets/svg/illustration-asleep.svg';
 import {routes} from '../../../../constants/routes';
 import {usePlans} from '../../../../hooks/usePlans';
 import {useAppSelector} from '../../../../hooks/useStore';
@@ -40,7 +40,7 @@ export default function PremiumCard(): ReactElement {
             <ChevronRightIcon size={16} color={colors.primary} />
           </View>
         </View>
-        <Illustration xml={illustration} style={styles.illustration} />
+        <Illustration xml={premiumArt} style={styles.illustration} />
       </Card>
     </Touchable>
   );

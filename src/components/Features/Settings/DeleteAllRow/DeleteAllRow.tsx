@@ -1,4 +1,4 @@
-import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../../../hooks/useShowToast';
@@ -25,7 +25,7 @@ export default function DeleteAllRow(): ReactElement {
     <>
       <ListCard>
         <ListRow
-          icon={Trash2Icon}
+          icon={TrashIcon}
           iconColor={colors.danger}
           titleColor="danger"
           title={t('settings.deletion.open')}

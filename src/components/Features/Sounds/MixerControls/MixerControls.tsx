@@ -2,7 +2,7 @@ import VolumeIcon from 'lucide-react-native/icons/volume-1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import asleepIllustration from '../../../../assets/svg/illustration-asleep.svg';
+import asleepArt from '../../../../assets/svg/illustration-asleep.svg';
 import {MAX_LAYER_COUNT} from '../../../../domain/sounds/mixing';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {selectLayers} from '../../../../redux/selectors/soundSelectors';
@@ -22,7 +22,7 @@ export default function MixerControls(): ReactElement {
   if (layers.length === 0) {
     return (
       <EmptyState
-        illustration={asleepIllustration}
+        illustration={asleepArt}
         title={t('sounds.mixer.emptyTitle')}
         body={t('sounds.mixer.emptyBody', {count: MAX_LAYER_COUNT})}
       />
