@@ -38,7 +38,7 @@ export default {
     title: 'If it all feels like too much',
     items: [
       'Never shake a baby. It can cause brain injury or death',
-      'Lay your baby face up in an empty crib and step away',
+      'Lay your baby face up in an empty cot and step away',
       'Phone someone you trust',
       'Check on your baby every 5 to 10 minutes',
     ],
@@ -47,7 +47,7 @@ export default {
     title: 'Safe sleep',
     items: [
       'Always on the back, on a firm, flat, level surface',
-      'Nothing soft in the crib, and no overheating',
+      'Nothing soft in the cot, and no overheating',
       'Share your room, not your bed, for at least 6 months',
       'Never on a sofa or armchair, and not routinely in a car seat or swing',
     ],

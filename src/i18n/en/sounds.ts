@@ -27,7 +27,7 @@ export default {
     emptyTitle: 'Nothing is playing',
     emptyBody: 'Choose up to {{count}} sounds, then set how loud each one is here.',
     hearingAdvice:
-      'Play quietly, for limited periods. Keep the phone over 2 m (7 ft) from the crib.',
+      'Play quietly, for limited periods. Keep the phone over 2 m (7 ft) from the cot.',
   },
   timer: {
     title: 'Sleep timer',
