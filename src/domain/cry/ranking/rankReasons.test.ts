@@ -218,6 +218,12 @@ describe('evidence', () => {
     });
   });
 
+  test('does not describe the pauses of one brief bout', () => {
+    const features = {...NEUTRAL_FEATURES, cryRatio: 0.35, meanPauseSeconds: 0};
+
+    expect(rankCry({features}).evidence.sound.pauses).toBeNull();
+  });
+
   test('cites neither the diary nor answers when there are none', () => {
     expect(rankCry().evidence).toMatchObject({needs: [], feedback: null});
   });

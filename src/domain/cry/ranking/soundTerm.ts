@@ -3,11 +3,14 @@ import type {ReasonWeights, SoundEvidence} from './types';
 
 type FeatureRange = {low: number; high: number};
 
-// Each range is centred near the median of the training cries and holds about 80% of them.
+// Each range is centred near the median of the training cries and holds most of them.
 const LOUDNESS_RANGE_DB = {low: -32, high: -10};
 const PITCH_RANGE_HZ = {low: 320, high: 540};
 const REGULARITY_RANGE = {low: 0.25, high: 0.95};
 const PAUSE_RANGE_SECONDS = {low: 0.1, high: 0.7};
+
+/** A clip without a pause is a sustained cry from this `cryRatio`, and one brief bout below it. */
+const MIN_UNBROKEN_CRY_RATIO = 0.7;
 
 /** A cry that favours no reason. */
 export const NEUTRAL_FEATURES: CryFeatures = {
@@ -37,14 +40,15 @@ export function computeSoundTerm(features: CryFeatures): {
   weights: ReasonWeights;
   evidence: SoundEvidence;
 } {
-  const {rmsDb, pitchHz, boutRegularity, meanPauseSeconds} = features;
+  const {rmsDb, pitchHz, boutRegularity, meanPauseSeconds, cryRatio} = features;
   const loudness = normalizeFeature(rmsDb, LOUDNESS_RANGE_DB);
   const pitch = pitchHz === 0 ? null : normalizeFeature(pitchHz, PITCH_RANGE_HZ);
   const rhythm =
     boutRegularity === null ? null : normalizeFeature(boutRegularity, REGULARITY_RANGE);
-  const pauses = normalizeFeature(meanPauseSeconds, PAUSE_RANGE_SECONDS);
+  const isBriefBout = meanPauseSeconds === 0 && cryRatio < MIN_UNBROKEN_CRY_RATIO;
+  const pauses = isBriefBout ? null : normalizeFeature(meanPauseSeconds, PAUSE_RANGE_SECONDS);
 
-  const intensity = 0.5 * (pitch ?? 0) - 0.4 * pauses + 0.1 * loudness;
+  const intensity = 0.5 * (pitch ?? 0) - 0.4 * (pauses ?? 0) + 0.1 * loudness;
   return {
     weights: {
       hunger: Math.exp(0.1 * (rhythm ?? 0)),
@@ -57,7 +61,7 @@ export function computeSoundTerm(features: CryFeatures): {
       loudness: describeLevel(loudness, ['soft', 'moderate', 'loud']),
       pitch: pitch === null ? null : describeLevel(pitch, ['low', 'mid', 'high']),
       rhythm: rhythm === null ? null : describeLevel(rhythm, ['uneven', 'mixed', 'regular']),
-      pauses: describeLevel(pauses, ['short', 'medium', 'long']),
+      pauses: pauses === null ? null : describeLevel(pauses, ['short', 'medium', 'long']),
     },
   };
 }

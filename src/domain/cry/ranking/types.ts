@@ -30,7 +30,7 @@ export type SoundEvidence = {
   loudness: 'soft' | 'moderate' | 'loud';
   pitch: 'low' | 'mid' | 'high' | null;
   rhythm: 'uneven' | 'mixed' | 'regular' | null;
-  pauses: 'short' | 'medium' | 'long';
+  pauses: 'short' | 'medium' | 'long' | null;
 };
 
 export type NeedEvidence = {
