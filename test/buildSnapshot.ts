@@ -1,5 +1,6 @@
 import type {BabyProfile} from '../src/domain/babies/types';
 import type {CareSnapshot} from '../src/domain/cry/ranking/types';
+import {createFeedTimer} from '../src/domain/diary/feedTimer';
 import type {Entry} from '../src/domain/diary/types';
 import {addCalendarDays} from '../src/domain/time/calendarDate';
 import {BABY_ID, buildBaby, DEFAULT_NOW, groupEntriesByMonth, toInstant} from './factories';
@@ -13,17 +14,6 @@ export type SnapshotOptions = {
   now?: string;
 };
 
-function buildRunningFeedTimer(startAt: string) {
-  return {
-    babyId: BABY_ID,
-    startAt,
-    activeSide: 'left' as const,
-    activeSideStartAt: startAt,
-    leftDurationSeconds: 0,
-    rightDurationSeconds: 0,
-  };
-}
-
 export function buildSnapshot({
   entries = [],
   baby,
@@ -34,7 +24,9 @@ export function buildSnapshot({
   return {
     baby: buildBaby({...baby, lastWakeAt: lastWakeAt ? toInstant(lastWakeAt) : null}),
     entriesByMonth: groupEntriesByMonth(entries),
-    feedTimer: feedTimerStartAt ? buildRunningFeedTimer(toInstant(feedTimerStartAt)) : null,
+    feedTimer: feedTimerStartAt
+      ? createFeedTimer(BABY_ID, 'left', new Date(feedTimerStartAt))
+      : null,
     now: new Date(now),
   };
 }

@@ -1,5 +1,6 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {findLatestEntry} from '../../diary/entryQueries';
+import {isOverlongFeedTimer} from '../../diary/feedTimer';
 import {getSleepStatus} from '../../sleep/sleepStatus';
 import type {DiarySnapshot} from '../../sleep/types';
 import type {Instant} from '../../time/types';
@@ -27,14 +28,13 @@ function getTimeSinceEntry(
 
 function getTimeSinceFeed(snapshot: CareSnapshot): ElapsedTime {
   const sinceEntry = getTimeSinceEntry(snapshot, 'feed');
-  if (!snapshot.feedTimer) {
+  if (!snapshot.feedTimer || isOverlongFeedTimer(snapshot.feedTimer, snapshot.now)) {
     return sinceEntry;
   }
   const minutes = countMinutesSince(snapshot.feedTimer.startAt, snapshot.now);
-  // A timer that was left running yields to a later entry, and expires like one.
-  const maxMinutes =
-    sinceEntry.status === 'recent' ? sinceEntry.minutes : MAX_CARE_INTERVAL_MINUTES;
-  return minutes <= maxMinutes ? {status: 'running', minutes} : sinceEntry;
+  // A timer that was left running yields to a later entry.
+  const hasLaterEntry = sinceEntry.status === 'recent' && sinceEntry.minutes < minutes;
+  return hasLaterEntry ? sinceEntry : {status: 'running', minutes};
 }
 
 function getTimeSinceWaking(snapshot: DiarySnapshot): ElapsedTime {
