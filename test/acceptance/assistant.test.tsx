@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {buildChatMessage, CONSENT_SETTINGS} from '../chatFactories';
 import {
+  buildBaby,
   buildDiaperEntry,
   buildFeedEntry,
   buildSleepEntry,
@@ -49,6 +50,12 @@ describe('disclosure', () => {
     expect(screen.getByText('Feeds, last 7 days').parent).toHaveTextContent(/days2$/);
     expect(screen.getByText('Diapers, last 7 days').parent).toHaveTextContent(/days1$/);
     expect(screen.getByText('36.8 °C')).toBeVisible();
+  });
+
+  test('gives the age of a one-week-old in the singular', async () => {
+    await openAssistant({state: {babies: [buildBaby({birthDate: '2027-01-05'})]}});
+
+    expect(screen.getByText('1 week')).toBeVisible();
   });
 
   test('leads to the chat after agreement', async () => {
