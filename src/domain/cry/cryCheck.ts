@@ -1,14 +1,9 @@
-import {subHours} from 'date-fns/subHours';
-import {listEntriesInRange} from '../diary/entryQueries';
-import {isFever} from '../diary/temperatureAdvice';
-import type {CryEntry, EntriesByMonth, TemperatureEntry} from '../diary/types';
+import type {CryEntry} from '../diary/types';
 import type {Instant} from '../time/types';
 import type {ReasonRanking} from './ranking/types';
 import {type CryFeatures, storedCryFeaturesSchema} from './types';
 
 export const CLIP_DURATION_SECONDS = 5;
-
-const RECENT_FEVER_HOURS = 24;
 
 /** The outcome of a check that found crying. It holds no audio. */
 export type CryCheckResult = {
@@ -36,16 +31,4 @@ export function createCryEntry(
     scores: ranking.scores,
     features: storedCryFeaturesSchema.parse(features),
   };
-}
-
-/** Returns the latest fever reading of the last 24 hours, even if a lower reading followed it. */
-export function findRecentFever(
-  entriesByMonth: EntriesByMonth,
-  babyId: string,
-  now: Date,
-): TemperatureEntry | undefined {
-  const rangeEnd = new Date(now.getTime() + 1);
-  return listEntriesInRange(entriesByMonth, babyId, subHours(now, RECENT_FEVER_HOURS), rangeEnd)
-    .filter(entry => entry.type === 'temperature')
-    .findLast(entry => isFever(entry.celsius));
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {findRecentFever} from '../../../../domain/cry/cryCheck';
+import {findRecentFever} from '../../../../domain/cry/findRecentFever';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
