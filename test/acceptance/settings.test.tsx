@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {MILESTONES} from '../../src/domain/milestones/milestones';
 import {readStoredData} from '../../src/redux/persistence/readStoredData';
-import {BABY_ID, buildFeedEntry, buildWeightEntry, toInstant} from '../factories';
+import {buildMilestoneProgress} from '../buildMilestoneProgress';
+import {buildChatMessage, CONSENT_SETTINGS} from '../chatFactories';
+import {buildFeedEntry, buildWeightEntry} from '../factories';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {pressControl, renderApp, type RenderOptions} from '../renderApp';
-
-const createdAt = toInstant('2027-01-10T10:00');
+import {buildMix} from '../soundFactories';
 
 async function openDeleteConfirmation() {
   const services = createFakeServices();
@@ -14,35 +14,9 @@ async function openDeleteConfirmation() {
     services,
     entries: [buildFeedEntry()],
     state: {
-      milestones: [
-        {
-          babyId: BABY_ID,
-          milestoneId: MILESTONES[0].id,
-          achievedOn: '2027-01-10',
-          photoUri: 'photo-1.jpg',
-          note: null,
-          updatedAt: createdAt,
-        },
-      ],
-      mixes: [
-        {
-          id: 'mix-1',
-          name: 'Bedtime',
-          layers: [{soundId: 'rain', volume: 0.5}],
-          createdAt,
-          updatedAt: createdAt,
-        },
-      ],
-      chat: [
-        {
-          id: 'message-1',
-          babyId: BABY_ID,
-          role: 'user',
-          text: 'Are naps on track?',
-          createdAt,
-          status: 'sent',
-        },
-      ],
+      milestones: [buildMilestoneProgress({photoUri: 'photo-1.jpg'})],
+      mixes: [buildMix()],
+      chat: [buildChatMessage()],
     },
   });
   await pressControl('More', 'tab');
@@ -78,7 +52,7 @@ test('deletes nothing when the confirmation is declined', async () => {
   expect((await readStoredData(services.storage)).entriesByMonth['2027-01']).toHaveLength(1);
 });
 
-test('shows the diary in the chosen units', async () => {
+test('shows the latest weight in the chosen units', async () => {
   await renderApp({entries: [buildWeightEntry({kg: 5.5})]});
   await pressControl('More', 'tab');
 
@@ -105,7 +79,7 @@ test('keeps ad measurement off when the system refuses tracking', async () => {
 });
 
 test("withdraws the assistant's consent", async () => {
-  const services = await openPrivacy({state: {settings: {assistantConsentAt: createdAt}}});
+  const services = await openPrivacy({state: {settings: CONSENT_SETTINGS}});
 
   await pressControl('Withdraw consent for the assistant');
 

@@ -23,8 +23,11 @@ describe.each(ARTICLES)('$id', article => {
     expect(countWords(article.body)).toBeLessThanOrEqual(450);
   });
 
-  test('names at least one source, and only known ones', () => {
+  test('names at least one source', () => {
     expect(article.sourceIds).not.toHaveLength(0);
+  });
+
+  test('names only known sources', () => {
     expect(getArticleSources(article)).toHaveLength(article.sourceIds.length);
   });
 

@@ -2,6 +2,7 @@ import {buildMilestoneProgress} from '../../../test/buildMilestoneProgress';
 import {createTestStore} from '../../../test/createTestStore';
 import {buildBaby} from '../../../test/factories';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
+import {flushPromises} from '../../../test/flushPromises';
 import {babyRemoved} from '../actions';
 import {saveChange} from '../thunks/storageThunks';
 
@@ -23,7 +24,7 @@ async function launchWithPhotos(fileNames: string[]) {
 test('the launch deletes a photo that a killed editor left behind', async () => {
   const {services} = await launchWithPhotos(['first.jpg', 'twin.jpg', 'unsaved.jpg']);
 
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(await services.photos.listPhotoFileNames()).toEqual(['first.jpg', 'twin.jpg']);
 });
@@ -32,7 +33,7 @@ test("removing a baby deletes only that baby's photos", async () => {
   const {store, services} = await launchWithPhotos(['first.jpg', 'twin.jpg']);
 
   await store.dispatch(saveChange({actions: [babyRemoved('twin')]}));
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(await services.photos.listPhotoFileNames()).toEqual(['first.jpg']);
 });

@@ -1,4 +1,5 @@
 import {createTestStore} from '../../../test/createTestStore';
+import {flushPromises} from '../../../test/flushPromises';
 import {createLayer} from '../../domain/sounds/mixing';
 import {allDataDeleted, appStatusChanged} from '../actions';
 import {layerRemoved, playbackPaused} from '../slices/playbackSlice';
@@ -18,10 +19,6 @@ const LAYERS = [
   {soundId: 'sea', volume: 0.2},
 ];
 const FULL_GAINS = {rain: 0.8, sea: 0.2};
-
-function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
 
 /** Plays LAYERS with a 15-minute timer. */
 async function startPlayback() {

@@ -2,6 +2,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 import type {SubscriptionState} from '../../../dev/services/createFakeBilling';
 import {createTestStore, launchStore} from '../../../test/createTestStore';
 import {createFakeServices, type FakeServices} from '../../../test/fakes/createFakeServices';
+import {flushPromises} from '../../../test/flushPromises';
 import {FREE_ENTITLEMENT} from '../../domain/premium/entitlement';
 import {appStatusChanged} from '../actions';
 import {selectIsPremium} from '../selectors/premiumSelectors';
@@ -20,7 +21,7 @@ async function relaunchOffline(services: FakeServices, now: string) {
   jest.setSystemTime(new Date(now));
   services.billing.isReachable = false;
   const store = await launchStore(services);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return store;
 }
 
@@ -67,7 +68,7 @@ test('unlocks on return to the foreground once the store is reachable again', as
   services.billing.isReachable = true;
 
   store.dispatch(appStatusChanged('active'));
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(selectIsPremium(store.getState())).toBe(true);
 });

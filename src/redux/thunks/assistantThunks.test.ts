@@ -2,6 +2,7 @@ import {CONSENT_SETTINGS} from '../../../test/chatFactories';
 import {createTestStore} from '../../../test/createTestStore';
 import {BABY_ID, buildBaby} from '../../../test/factories';
 import {createPremiumServices} from '../../../test/fakes/createPremiumServices';
+import {flushPromises} from '../../../test/flushPromises';
 import {allDataDeleted} from '../actions';
 import {settingsChanged} from '../slices/settingsSlice';
 import {sendQuestion} from './assistantThunks';
@@ -11,7 +12,7 @@ async function createSubscriberStore() {
     services: createPremiumServices(),
     state: {babies: [buildBaby(), buildBaby({id: 'twin'})], settings: CONSENT_SETTINGS},
   });
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return result;
 }
 

@@ -4,6 +4,7 @@ import type {SeedOptions} from '../../../test/buildSeed';
 import {createTestStore, launchStore} from '../../../test/createTestStore';
 import {DEFAULT_NOW} from '../../../test/factories';
 import type {FakeRecorder} from '../../../test/fakes/createFakeRecorder';
+import {flushPromises} from '../../../test/flushPromises';
 import {runCryAnalysis} from './cryThunks';
 import {playCalmingSound} from './playbackThunks';
 
@@ -26,15 +27,20 @@ describe.each([
   ['a short clip', {wavBytes: encodeWav(new Float32Array(800), 16000)}, 'failed'],
   ['a recorder failure', {isFailing: true}, 'failed'],
 ])('after %s', (_name, recorderState, expectedStatus) => {
-  test(`the status is ${expectedStatus} and no free check is used`, async () => {
+  test(`the status is ${expectedStatus}`, async () => {
     const {store, finishCheck} = await startCheck(recorderState);
 
     await finishCheck();
 
-    expect(store.getState()).toMatchObject({
-      cry: {status: expectedStatus},
-      cryUsage: {checkCount: 0},
-    });
+    expect(store.getState().cry.status).toBe(expectedStatus);
+  });
+
+  test('no free check is used', async () => {
+    const {store, finishCheck} = await startCheck(recorderState);
+
+    await finishCheck();
+
+    expect(store.getState().cryUsage.checkCount).toBe(0);
   });
 
   test('no file is left', async () => {
@@ -92,7 +98,7 @@ test('deletes the clip of a killed process at the next launch', async () => {
   jest.clearAllTimers();
 
   await launchStore(services);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(services.files.contentsByPath.size).toBe(0);
 });

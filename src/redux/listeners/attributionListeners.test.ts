@@ -1,7 +1,7 @@
-import {allDataDeleted} from '../../src/redux/actions';
-import {saveTrackingChoice} from '../../src/redux/thunks/settingsThunks';
-import {createTestStore, launchStore} from '../createTestStore';
-import {createFakeServices} from '../fakes/createFakeServices';
+import {allDataDeleted} from '../actions';
+import {saveTrackingChoice} from '../thunks/settingsThunks';
+import {createTestStore, launchStore} from '../../../test/createTestStore';
+import {createFakeServices} from '../../../test/fakes/createFakeServices';
 
 const unasked = {settings: {trackingConsent: 'unasked'}} as const;
 const granted = {settings: {trackingConsent: 'granted'}} as const;
