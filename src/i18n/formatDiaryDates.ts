@@ -4,23 +4,18 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
 import {isSameDay} from 'date-fns/isSameDay';
 import {isSameMonth} from 'date-fns/isSameMonth';
-import {isSameYear} from 'date-fns/isSameYear';
 import {parseISO} from 'date-fns/parseISO';
 import {subDays} from 'date-fns/subDays';
 import type {MonthKey} from '../domain/diary/types';
 import {i18n} from '.';
 import {formatDuration} from './formatDuration';
-import {formatRelativeDay, type Time} from './formatTime';
+import {formatRelativeDay, formatShortDate, type Time} from './formatTime';
 
 export type PeriodHeading = {title: string; detail?: string};
 
-function formatDayAndMonth(day: Date, now: Date): string {
-  return format(day, isSameYear(day, now) ? 'd MMM' : 'd MMM yyyy');
-}
-
 /** "Today" and "Thu 14 Jan", or "Monday" and "11 Jan". */
 export function getDayHeading(day: Date, now: Date): PeriodHeading {
-  const date = formatDayAndMonth(day, now);
+  const date = formatShortDate(day, now);
   return differenceInCalendarDays(now, day) <= 1
     ? {title: formatRelativeDay(day, now), detail: `${format(day, 'EEE')} ${date}`}
     : {title: format(day, 'EEEE'), detail: date};
@@ -30,7 +25,7 @@ export function getDayHeading(day: Date, now: Date): PeriodHeading {
 export function getWeekHeading(lastDay: Date, now: Date): PeriodHeading {
   const firstDay = subDays(lastDay, 6);
   const rangeStart = format(firstDay, isSameMonth(firstDay, lastDay) ? 'd–' : 'd MMM – ');
-  const range = rangeStart + formatDayAndMonth(lastDay, now);
+  const range = rangeStart + formatShortDate(lastDay, now);
   return isSameDay(lastDay, now)
     ? {title: i18n.t('diary.dates.lastSevenDays'), detail: range}
     : {title: range};

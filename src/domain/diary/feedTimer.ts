@@ -57,7 +57,7 @@ export function setActiveSide(timer: FeedTimer, side: BreastSide | null, now: Da
 }
 
 /** Returns the sides that the timer has run on. */
-export function getTimedSide(timer: FeedTimer): Side {
+function getTimedSide(timer: FeedTimer): Side {
   const hasLeft = timer.leftDurationSeconds > 0 || timer.activeSide === 'left';
   const hasRight = timer.rightDurationSeconds > 0 || timer.activeSide === 'right';
   if (hasLeft && hasRight) {

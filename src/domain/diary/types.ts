@@ -71,12 +71,9 @@ export type EntryType = Entry['type'];
 export type EntryOfType<Type extends EntryType> = Extract<Entry, {type: Type}>;
 export type SleepEntry = EntryOfType<'sleep'>;
 export type FeedEntry = EntryOfType<'feed'>;
-export type DiaperEntry = EntryOfType<'diaper'>;
-export type SolidsEntry = EntryOfType<'solids'>;
 export type TemperatureEntry = EntryOfType<'temperature'>;
 export type WeightEntry = EntryOfType<'weight'>;
 export type MedicineEntry = EntryOfType<'medicine'>;
-export type PumpingEntry = EntryOfType<'pumping'>;
 export type CryEntry = EntryOfType<'cry'>;
 
 /** An entry without the fields that saving assigns. */

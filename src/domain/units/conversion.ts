@@ -1,7 +1,7 @@
 const ML_PER_US_FLUID_OUNCE = 29.5735295625;
 const GRAMS_PER_OUNCE = 28.349523125;
 export const GRAMS_PER_KG = 1000;
-export const OUNCES_PER_POUND = 16;
+const OUNCES_PER_POUND = 16;
 
 export function convertFluidOuncesToMl(fluidOunces: number): number {
   return fluidOunces * ML_PER_US_FLUID_OUNCE;

@@ -9,7 +9,7 @@ import SplitView from '../../../components/Layout/SplitView';
 import SegmentedControl from '../../../components/UI/SegmentedControl';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
-import {selectBabies} from '../../../redux/selectors/babySelectors';
+import {selectHasSeveralBabies} from '../../../redux/selectors/babySelectors';
 import {styles} from './styles';
 
 const VIEWS = ['day', 'week'] as const;
@@ -17,7 +17,7 @@ const VIEWS = ['day', 'week'] as const;
 export default function DiaryScreen(): ReactElement {
   const {t} = useTranslation();
   const {isTwoPane} = useLayout();
-  const hasSeveralBabies = useAppSelector(selectBabies).length > 1;
+  const hasSeveralBabies = useAppSelector(selectHasSeveralBabies);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
 
   const viewControl = (
@@ -25,6 +25,7 @@ export default function DiaryScreen(): ReactElement {
       label={t('diary.view.label')}
       options={VIEWS.map(value => ({value, label: t(`diary.view.${value}`)}))}
       value={view}
+      isCompact={!hasSeveralBabies}
       onChange={setView}
     />
   );

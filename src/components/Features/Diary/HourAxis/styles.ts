@@ -4,7 +4,7 @@ const LABEL_WIDTH = 40;
 
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  first: {flex: 1, minWidth: LABEL_WIDTH, textAlign: 'left'},
-  inner: {flex: 2, textAlign: 'center'},
-  last: {flex: 1, minWidth: LABEL_WIDTH, textAlign: 'right'},
+  first: {width: '12.5%', minWidth: LABEL_WIDTH, textAlign: 'left'},
+  inner: {flex: 1, textAlign: 'center'},
+  last: {width: '12.5%', minWidth: LABEL_WIDTH, textAlign: 'right'},
 });
