@@ -32,14 +32,18 @@ function sampleCurve(sex: Sex, zScore: number, monthCount: number): ChartPoint[]
   });
 }
 
-/** The age axis ends at the first multiple of 6 months after the latest weight. */
+/**
+ * The age axis ends at the first multiple of 6 months after the latest weight. Without curves to fill
+ * it, the axis of a baby under 6 months ends at the next month.
+ */
 export function computeGrowthChart(points: WeightPoint[], sex: Sex | null): GrowthChartData {
   const measurements = points.map(({ageDays, entry}) => ({
     ageMonths: ageDays / DAYS_PER_MONTH,
     weightKg: entry.kg,
   }));
   const latestAgeMonths = measurements.at(-1)?.ageMonths ?? 0;
-  const monthCount = AXIS_STEP_MONTHS * (Math.floor(latestAgeMonths / AXIS_STEP_MONTHS) + 1);
+  const stepMonths = sex || latestAgeMonths >= AXIS_STEP_MONTHS ? AXIS_STEP_MONTHS : 1;
+  const monthCount = stepMonths * (Math.floor(latestAgeMonths / stepMonths) + 1);
   const curves = sex
     ? PERCENTILE_CURVES.map(({percentile, zScore}) => ({
         percentile,

@@ -30,10 +30,11 @@ export default function GrowthChart({baby, points}: Props): ReactElement {
   const [plotWidth, setPlotWidth] = useState(INITIAL_PLOT_WIDTH);
   const data = useMemo(() => computeGrowthChart(points, baby.sex), [points, baby.sex]);
   const isMetric = units === 'metric';
+  const latestWeightLabel = formatWeight(points[points.length - 1].entry.kg);
   const description = t('growth.chart.description', {
     count: points.length,
     first: formatWeight(points[0].entry.kg),
-    last: formatWeight(points[points.length - 1].entry.kg),
+    last: latestWeightLabel,
   });
 
   return (
@@ -58,6 +59,7 @@ export default function GrowthChart({baby, points}: Props): ReactElement {
           data={data}
           width={plotWidth}
           originLabel={t(hasCorrectedAge(baby) ? 'growth.chart.dueDate' : 'growth.chart.birth')}
+          latestWeightLabel={latestWeightLabel}
           convertWeight={weightKg => (isMetric ? weightKg : weightKg / convertPoundsToKg(1))}
         />
       </View>

@@ -7,19 +7,21 @@ import Svg, {Circle, G, Line, Path, Text as SvgText} from 'react-native-svg';
 import type {ChartPoint, GrowthChartData} from '../../../../domain/growth/growthChart';
 import {formatPercentile} from '../../../../i18n/formatPercentile';
 import {colors, entryColors, fonts, spacing} from '../../../../theme';
+import PointLabel from './PointLabel';
 
 type Props = {
   data: GrowthChartData;
   width: number;
   /** The label of age zero. */
   originLabel: string;
+  latestWeightLabel: string;
   /** Converts kilograms to the unit of the weight axis. */
   convertWeight: (weightKg: number) => number;
 };
 
 const HEIGHT = 300;
 const MARGIN = {top: 10, right: 38, bottom: 26, left: 24};
-const AGE_INTERVAL_COUNT = 6;
+const MAX_AGE_INTERVAL_COUNT = 6;
 const LABEL_STYLE = {fill: colors.textSecondary, fontFamily: fonts.medium, fontSize: 12};
 // Centres a label vertically on its line.
 const LABEL_OFFSET = 4;
@@ -28,6 +30,7 @@ export default function GrowthPlot({
   data: {monthCount, measurements, curves},
   width,
   originLabel,
+  latestWeightLabel,
   convertWeight,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -35,8 +38,10 @@ export default function GrowthPlot({
   const [minWeight = 0, maxWeight = 0] = extent(allPoints, point => convertWeight(point.weightKg));
   const right = width - MARGIN.right;
   const ageScale = scaleLinear([0, monthCount], [MARGIN.left, right]);
+  // An axis fitted to the measurements alone would draw a small gain as a near-vertical line.
+  const axisMinWeight = curves.length > 0 ? Math.floor(minWeight) : 0;
   const weightScale = scaleLinear(
-    [Math.floor(minWeight), Math.floor(maxWeight) + 1],
+    [axisMinWeight, Math.floor(maxWeight) + 1],
     [HEIGHT - MARGIN.bottom, MARGIN.top],
   ).nice(5);
   const getX = (point: ChartPoint): number => ageScale(point.ageMonths);
@@ -68,7 +73,7 @@ export default function GrowthPlot({
             </SvgText>
           </G>
         ))}
-      {range(0, monthCount + 1, monthCount / AGE_INTERVAL_COUNT).map(month => (
+      {range(0, monthCount + 1, Math.ceil(monthCount / MAX_AGE_INTERVAL_COUNT)).map(month => (
         <SvgText
           key={month}
           {...LABEL_STYLE}
@@ -115,6 +120,12 @@ export default function GrowthPlot({
         stroke={colors.primary}
         strokeOpacity={0.25}
         strokeWidth={10}
+      />
+      <PointLabel
+        text={latestWeightLabel}
+        pointX={getX(latest)}
+        pointY={getY(latest)}
+        plotWidth={width}
       />
     </Svg>
   );
