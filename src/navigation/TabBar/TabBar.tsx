@@ -4,7 +4,7 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MoonIcon from 'lucide-react-native/icons/moon';
 import MusicIcon from 'lucide-react-native/icons/music';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import WriteErrorBanner from '../../components/Features/App/WriteErrorBanner';
@@ -12,11 +12,13 @@ import MiniPlayer from '../../components/Features/Sounds/MiniPlayer';
 import type {IconComponent} from '../../components/UI/icons';
 import Text from '../../components/UI/Text';
 import Touchable from '../../components/UI/Touchable';
-import type {TabParamList} from '../../constants/routes';
+import {routes, type TabParamList} from '../../constants/routes';
+import {ToastPositionContext} from '../../context/ToastPositionContext';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsCryCheckRunning} from '../../redux/selectors/crySelectors';
 import {colors, sizes, spacing} from '../../theme';
+import SleepDimmer from './SleepDimmer';
 import {styles} from './styles';
 
 type TabName = keyof TabParamList;
@@ -37,6 +39,7 @@ export default function TabBar({
   const {t} = useTranslation();
   const {isTwoPane} = useLayout();
   const isCryCheckRunning = useAppSelector(selectIsCryCheckRunning);
+  const {setAccessoryHeight} = useContext(ToastPositionContext);
 
   function selectTab({key, name}: {key: string; name: string}): void {
     // The event lets a nested stack return to its first screen.
@@ -50,7 +53,10 @@ export default function TabBar({
 
   return (
     <View style={styles.container}>
-      <View style={styles.accessories}>
+      {state.routes[state.index].name === routes.SLEEP && <SleepDimmer />}
+      <View
+        style={styles.accessories}
+        onLayout={event => setAccessoryHeight(event.nativeEvent.layout.height)}>
         <WriteErrorBanner />
         <MiniPlayer />
       </View>

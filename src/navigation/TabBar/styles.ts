@@ -3,6 +3,7 @@ import {colors, radii, sizes, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
   container: {backgroundColor: colors.backgroundBottom},
+  dimmer: {position: 'absolute', inset: 0, backgroundColor: colors.scrimLight},
   accessories: {
     alignSelf: 'center',
     width: '100%',

@@ -1,8 +1,10 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ToastProvider as LibraryToastProvider} from 'react-native-toast-notifications';
 import {ToastPositionContext} from '../../../context/ToastPositionContext';
 import type {ToastContent} from '../../../hooks/useShowToast';
+import {spacing} from '../../../theme';
 import Toast from '../Toast';
 
 type Props = {children: ReactNode};
@@ -19,13 +21,20 @@ function renderToast({data, onHide}: {data?: ToastContent; onHide: () => void}):
 export default function ToastProvider({children}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [isRaised, setIsRaised] = useState(false);
+  const [accessoryHeight, setAccessoryHeight] = useState(0);
+  const position = useMemo(() => ({setIsRaised, setAccessoryHeight}), []);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <LibraryToastProvider
-      offsetBottom={insets.bottom + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET)}
+      animationDuration={isMotionReduced ? 0 : undefined}
+      offsetTop={insets.top + spacing.xs}
+      offsetBottom={
+        insets.bottom + accessoryHeight + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET)
+      }
       swipeEnabled={false}
       renderToast={renderToast}>
-      <ToastPositionContext value={setIsRaised}>{children}</ToastPositionContext>
+      <ToastPositionContext value={position}>{children}</ToastPositionContext>
     </LibraryToastProvider>
   );
 }
