@@ -10,6 +10,8 @@ type Props = {
   title: string;
   body?: string;
   titleVariant?: 'title1' | 'title2';
+  /** Controls where the title wraps. */
+  titleMaxWidth?: number;
   /** Shown under the text, at full width. */
   children?: ReactNode;
 };
@@ -20,13 +22,18 @@ export default function EmptyState({
   title,
   body,
   titleVariant = 'title2',
+  titleMaxWidth,
   children,
 }: Props): ReactElement {
   return (
     <View style={styles.container}>
       <Illustration xml={illustration} style={styles.illustration} />
       <View style={styles.text}>
-        <Text role="heading" variant={titleVariant} align="center">
+        <Text
+          role="heading"
+          variant={titleVariant}
+          align="center"
+          style={[styles.title, {maxWidth: titleMaxWidth}]}>
           {title}
         </Text>
         {body ? (

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {useLayout} from '../../../../hooks/useLayout';
 import {usePremiumGate} from '../../../../hooks/usePremiumGate';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Screen from '../../../Layout/Screen';
@@ -17,11 +18,14 @@ import RecordLayout from '../RecordLayout';
 
 type Props = {wasCancelled: boolean; onRecord: () => void};
 
-const MAX_BUTTON_SIZE = 196;
+// The button's label needs this diameter.
+const MIN_BUTTON_SIZE = 152;
+const BUTTON_SIZE_FRACTION = 0.56;
 
 export default function IdleView({wasCancelled, onRecord}: Props): ReactElement {
   const {t} = useTranslation();
   const {isPremium} = usePremiumGate();
+  const {isTwoPane, isLandscapeTablet, hasLargeText} = useLayout();
   const {name, context} = getBabyTextOptions(useActiveBaby());
   useAnnouncement(wasCancelled ? t('cry.cancelled.title') : null);
 
@@ -36,18 +40,26 @@ export default function IdleView({wasCancelled, onRecord}: Props): ReactElement 
     </>
   );
 
+  // With large text, the record button comes first so that it needs no scrolling.
   return (
     <Screen
       header={<ScreenHeader title={t('cry.title')} trailing={<BabyChip />} />}
-      footer={footer}>
-      <ElapsedTimeRow />
+      footer={!hasLargeText && footer}
+      isWide={isLandscapeTablet}>
+      {!isTwoPane && !hasLargeText && <ElapsedTimeRow />}
       <RecordLayout
         title={wasCancelled ? t('cry.cancelled.title') : t('cry.idle.title', {name})}
         body={wasCancelled ? t('cry.cancelled.body') : t('cry.idle.body', {context})}
         renderControl={size => (
-          <RecordButton size={Math.min(MAX_BUTTON_SIZE, 0.75 * size)} onPress={onRecord} />
-        )}
-      />
+          <RecordButton
+            size={Math.max(MIN_BUTTON_SIZE, BUTTON_SIZE_FRACTION * size)}
+            onPress={onRecord}
+          />
+        )}>
+        {isTwoPane && <ElapsedTimeRow />}
+      </RecordLayout>
+      {!isTwoPane && hasLargeText && <ElapsedTimeRow />}
+      {hasLargeText && footer}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
 import VolumeXIcon from 'lucide-react-native/icons/volume-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import microphoneArt from '../../../../assets/svg/illustration-microphone-denied.svg';
 import noCryArt from '../../../../assets/svg/illustration-no-cry.svg';
 import {useServices} from '../../../../context/ServicesContext';
@@ -30,11 +31,15 @@ const APPEARANCE = {
   failed: {art: microphoneArt, firstIcon: PhoneOffIcon, secondIcon: HeadphonesIcon},
 };
 
+// Wraps the title after its dash.
+const NO_CRY_TITLE_WIDTH = 256;
+
 /** Explains why a check gave no result and what to do next. */
 export default function NoResultView({status, onRecord}: Props): ReactElement {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const {isPremium} = usePremiumGate();
+  const {fontScale} = useWindowDimensions();
   const {art, firstIcon, secondIcon} = APPEARANCE[status];
   const title = t(`cry.${status}.title`);
   const noCryBody = isPremium ? undefined : t('cry.noCry.freeCheckKept');
@@ -62,6 +67,7 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
       <EmptyState
         illustration={art}
         title={title}
+        titleMaxWidth={status === 'noCry' ? NO_CRY_TITLE_WIDTH * fontScale : undefined}
         body={status === 'noCry' ? noCryBody : t(`cry.${status}.body`)}>
         <ListCard>
           <ListRow

@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {useLayout} from '../../../../hooks/useLayout';
 import {colors, entryColors} from '../../../../theme';
 import Screen from '../../../Layout/Screen';
 import ScreenHeader from '../../../Layout/ScreenHeader';
@@ -22,14 +23,15 @@ import {styles} from './styles';
 
 type Props = {status: 'recording' | 'analyzing'; onCancel: () => void};
 
-const MAX_RING_SIZE = 240;
+const MIN_RING_SIZE = 152;
+const RING_SIZE_FRACTION = 0.69;
 
 export default function ProgressView({status, onCancel}: Props): ReactElement {
   const {t} = useTranslation();
+  const {isLandscapeTablet} = useLayout();
   const isRecording = status === 'recording';
   const title = t(`cry.${status}.title`);
-  // Speech during the recording would end up in the clip.
-  useAnnouncement(isRecording ? null : title);
+  useAnnouncement(title);
 
   const badge = (
     <Badge
@@ -50,13 +52,14 @@ export default function ProgressView({status, onCancel}: Props): ReactElement {
     <Screen
       header={<ScreenHeader title={t('cry.title')} trailing={badge} />}
       footer={footer}
+      isWide={isLandscapeTablet}
       isTabBarHidden>
       <RecordLayout
         title={title}
         body={t(`cry.${status}.body`)}
         renderControl={size =>
           isRecording ? (
-            <CountdownRing size={Math.min(MAX_RING_SIZE, 0.8 * size)} />
+            <CountdownRing size={Math.max(MIN_RING_SIZE, RING_SIZE_FRACTION * size)} />
           ) : (
             <AnalysisIndicator size={size} />
           )

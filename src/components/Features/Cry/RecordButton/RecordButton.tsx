@@ -40,7 +40,12 @@ export default function RecordButton({size, onPress}: Props): ReactElement {
       </Svg>
       <View style={styles.content}>
         <MicIcon size={size / 3.8} color={colors.onAccent} strokeWidth={1.6} />
-        <Text variant="title3" weight="bold" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="title3"
+          weight="bold"
+          color="onAccent"
+          align="center"
+          maxFontSizeMultiplier={1.3}>
           {t('cry.idle.record')}
         </Text>
       </View>

@@ -3,5 +3,5 @@ import {radii, spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
   button: {justifyContent: 'center', borderRadius: radii.full},
-  content: {alignItems: 'center', gap: spacing.sm},
+  content: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl},
 });

@@ -11,7 +11,7 @@ import {MAX_CIRCLES_SIZE, styles} from './styles';
 type Props = {
   title: string;
   body: string;
-  /** Shown between the heading and the circles. */
+  /** Shown under the heading. */
   children?: ReactNode;
   /** Renders the control at the centre of circles with the diameter `size`. */
   renderControl: (size: number) => ReactNode;
@@ -19,10 +19,10 @@ type Props = {
 
 const PULSE_AMPLITUDE = 0.04;
 
-/** A heading above the circles, which keep their position from idle to analysing. */
+/** A heading above or beside the circles, which keep their position from idle to analysing. */
 export default function RecordLayout({title, body, children, renderControl}: Props): ReactElement {
   const [size, setSize] = useState(MAX_CIRCLES_SIZE);
-  const {isTwoPane} = useLayout();
+  const {isTwoPane, isLandscapeTablet, hasLargeText} = useLayout();
   const pulseProgress = useLoopProgress(durationsMs.idlePulse);
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{scale: 1 + PULSE_AMPLITUDE * Math.sin(Math.PI * pulseProgress.get()) ** 2}],
@@ -35,18 +35,36 @@ export default function RecordLayout({title, body, children, renderControl}: Pro
     }
   }
 
+  const stackedCirclesStyle = [
+    styles.circles,
+    hasLargeText && styles.largeTextCircles,
+    isTwoPane && styles.tabletCircles,
+  ];
+
   return (
-    <View style={[styles.container, isTwoPane && styles.centered]}>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title2" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {body}
-        </Text>
+    <View
+      style={
+        isLandscapeTablet ? styles.landscape : [styles.container, isTwoPane && styles.centered]
+      }>
+      <View
+        style={[
+          styles.details,
+          isTwoPane && styles.tabletDetails,
+          isLandscapeTablet && styles.landscapeDetails,
+        ]}>
+        <View style={styles.heading}>
+          <Text role="heading" variant={isTwoPane ? 'title1' : 'title2'} align="center">
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {body}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
-      <View style={styles.circles} onLayout={handleLayout}>
+      <View
+        style={isLandscapeTablet ? styles.landscapeCircles : stackedCirclesStyle}
+        onLayout={handleLayout}>
         <Animated.View style={[styles.layer, pulseStyle]}>
           <ConcentricCircles size={size} />
         </Animated.View>

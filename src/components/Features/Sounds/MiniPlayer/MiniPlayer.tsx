@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {routes} from '../../../../constants/routes';
+import {useLayout} from '../../../../hooks/useLayout';
 import {usePlaybackErrorToast} from '../../../../hooks/usePlaybackErrorToast';
 import {usePlaybackToggle} from '../../../../hooks/usePlaybackToggle';
 import {useAppDispatch, useAppSelector} from '../../../../hooks/useStore';
@@ -24,6 +25,7 @@ export default function MiniPlayer(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const {isShortScreen} = useLayout();
   const {layers, status, deadlineMs} = useAppSelector(state => state.playback);
   const title = useAppSelector(selectPlaybackTitle);
   const {isPlaying, togglePlayback} = usePlaybackToggle(layers);
@@ -38,7 +40,7 @@ export default function MiniPlayer(): ReactElement | null {
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isShortScreen && styles.compactBar]}>
       <Touchable
         accessibilityHint={t('sounds.miniPlayer.openMixer')}
         onPress={openMixer}

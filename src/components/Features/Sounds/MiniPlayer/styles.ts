@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceBar,
   },
+  compactBar: {marginVertical: spacing.xs, paddingVertical: 2, paddingRight: 2},
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  column: {gap: spacing.md},
-  panes: {flexDirection: 'row', gap: spacing.xxl},
-  pane: {flex: 1},
+  stack: {gap: spacing.md},
+  row: {flexDirection: 'row', gap: spacing.xxl},
+  column: {flex: 1},
 });
