@@ -13,6 +13,7 @@ export function createBrowserDevice(): Device {
     // A browser applies a new time zone by itself.
     hasTimeZoneChanged: () => false,
     reloadApp: async () => window.location.reload(),
+    isScreenReaderEnabled: async () => false,
     playHaptic() {},
     hideSplashScreen() {},
     async openUrl(url) {

@@ -24,6 +24,7 @@ export function createFakeDevice(): FakeDevice {
     async reloadApp() {
       device.reloadCount += 1;
     },
+    isScreenReaderEnabled: async () => false,
     playHaptic() {},
     hideSplashScreen() {},
     async openUrl(url) {

@@ -21,6 +21,12 @@ import {saveChange} from './storageThunks';
 
 // The analysis blocks the JavaScript thread, so "Analysing…" is rendered first.
 const RENDER_DELAY_MS = 50;
+// A screen reader says "Listening" in this time, before the microphone can record its voice.
+const ANNOUNCEMENT_DELAY_MS = 1500;
+
+function waitForTimeout(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
 
 /** Returns the bytes of a new clip. Its file is deleted on success and on failure. */
 function recordWavBytes(signal: AbortSignal): AppThunk<Promise<Uint8Array>> {
@@ -67,10 +73,13 @@ export function runCryAnalysis(controller: AbortController): AppThunk<Promise<bo
         }
       });
       dispatch(cryStatusChanged('recording'));
+      if (await device.isScreenReaderEnabled()) {
+        await waitForTimeout(ANNOUNCEMENT_DELAY_MS);
+      }
       const wavBytes = await dispatch(recordWavBytes(controller.signal));
 
       dispatch(cryStatusChanged('analyzing'));
-      await new Promise<void>(resolve => setTimeout(resolve, RENDER_DELAY_MS));
+      await waitForTimeout(RENDER_DELAY_MS);
       if (controller.signal.aborted) {
         dispatch(cryStatusChanged('cancelled'));
         return false;

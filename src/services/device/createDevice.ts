@@ -2,7 +2,7 @@ import {reloadAppAsync} from 'expo';
 import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
 import {getCalendars, getLocales} from 'expo-localization';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
-import {AppState, BackHandler, Linking} from 'react-native';
+import {AccessibilityInfo, AppState, BackHandler, Linking} from 'react-native';
 import type {Device} from './types';
 
 function getTimeZone(): string | null {
@@ -26,6 +26,7 @@ export function createDevice(): Device {
     },
     hasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
     reloadApp: () => reloadAppAsync(),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     playHaptic() {
       // Rejects on a device without a vibration motor, where there is nothing to report.
       impactAsync(ImpactFeedbackStyle.Light).catch(() => {});

@@ -11,6 +11,7 @@ export interface Device {
   hasTimeZoneChanged(): boolean;
   /** Restarts the JavaScript runtime. */
   reloadApp(): Promise<void>;
+  isScreenReaderEnabled(): Promise<boolean>;
   playHaptic(): void;
   hideSplashScreen(): void;
   openUrl(url: string): Promise<void>;
