@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page, test} from '@playwright/test';
+import {type Page, test} from '@playwright/test';
 import path from 'node:path';
+import {expectAccessiblePage} from './accessibility';
 import {projectRoot} from './baseConfig';
 
 /** Resolves when no element has moved or faded for several frames. Endless animations end the wait after 2 s. */
@@ -18,19 +18,6 @@ async function waitForTransitions(page: Page) {
   );
 }
 
-async function expectNoSeriousViolations(page: Page) {
-  // axe cannot compute contrast over the SVG gradient. colors.test.ts checks it.
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .exclude('.control-panel')
-    .disableRules('color-contrast')
-    .analyze();
-  const findings = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
-  expect.soft(findings).toEqual([]);
-}
-
 /** Saves `build/screenshots/<project>/<name>.png` at once. It also works on a paused clock. */
 export async function saveScreenshot(page: Page, name: string) {
   await page.screenshot({
@@ -39,11 +26,11 @@ export async function saveScreenshot(page: Page, name: string) {
   });
 }
 
-/** Saves a screenshot after the transitions. At phone size it also runs axe. */
+/** Saves a screenshot after the transitions. At phone size it also checks accessibility. */
 export async function captureScreenshot(page: Page, name: string) {
   await waitForTransitions(page);
   await saveScreenshot(page, name);
   if (test.info().project.name === 'phone') {
-    await expectNoSeriousViolations(page);
+    await expectAccessiblePage(page);
   }
 }
