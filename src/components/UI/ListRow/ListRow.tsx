@@ -1,6 +1,7 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useLayout} from '../../../hooks/useLayout';
 import {type ColorName, colors, sizes} from '../../../theme';
 import type {IconComponent} from '../icons';
 import Text from '../Text';
@@ -35,6 +36,7 @@ export default function ListRow({
   onPress,
   accessibilityLabel,
 }: Props): ReactElement {
+  const {hasLargeText} = useLayout();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const row = (
     <View style={styles.row}>
@@ -49,8 +51,13 @@ export default function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && hasLargeText ? (
+          <Text variant="bodySmall" color="textSecondary">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -9,6 +9,7 @@ export default function Spinner(): ReactElement {
   const {t} = useTranslation();
   return (
     <ActivityIndicator
+      accessible
       aria-label={t('common.loading')}
       size="large"
       color={colors.primary}

@@ -57,7 +57,7 @@ export default function ChatComposer({draft, onChangeDraft}: Props): ReactElemen
       {isTooLong && <FieldError message={t('assistant.input.tooLong', {count: excessLength})} />}
       {!isKeyboardVisible && (
         <View style={styles.caution}>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
             {t('assistant.caution')}
           </Text>
           <HelpLink align="center" />

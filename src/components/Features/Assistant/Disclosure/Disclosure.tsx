@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import assistantArt from '../../../../assets/svg/illustration-assistant.svg';
 import {hasCorrectedAge} from '../../../../domain/babies/age';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useLayout} from '../../../../hooks/useLayout';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {selectDiaryContext} from '../../../../redux/selectors/chatSelectors';
@@ -45,6 +46,7 @@ function SleepRow({hoursPerDay}: SleepRowProps): ReactElement {
 /** Lists every field of the next assistant request. */
 export default function Disclosure(): ReactElement {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const now = useNow();
   const {ageWeeks, summary} = useAppSelector(state => selectDiaryContext(state, now));
   const ageKey = hasCorrectedAge(useActiveBaby()) ? 'correctedAge' : 'age';
@@ -64,7 +66,7 @@ export default function Disclosure(): ReactElement {
             {t('assistant.disclosure.body')}
           </Text>
         </View>
-        <Illustration xml={assistantArt} size={148} />
+        {!hasLargeText && <Illustration xml={assistantArt} size={148} />}
       </View>
       <ListCard>
         <DetailRow

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CryCheckResult} from '../../../../domain/cry/cryCheck';
+import {useLayout} from '../../../../hooks/useLayout';
 import {colors} from '../../../../theme';
 import Card from '../../../UI/Card';
 import Divider from '../../../UI/Divider';
@@ -20,6 +21,7 @@ const MAX_NEED_ROW_COUNT = 2;
 /** Shows only evidence that the ranking used. */
 export default function EvidenceCard({result}: Props): ReactElement {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const {topReason, secondReason} = result.ranking;
   const {sound, needs, feedback, isColicPeak} = result.ranking.evidence;
   const isColicNamed = topReason === 'colic' || secondReason === 'colic';
@@ -39,7 +41,7 @@ export default function EvidenceCard({result}: Props): ReactElement {
           const descriptor = sound[feature];
           return (
             descriptor && (
-              <View key={feature} accessible>
+              <View key={feature} accessible style={hasLargeText && styles.halfWidth}>
                 <Text variant="caption" color="textSecondary">
                   {t(`cry.evidence.features.${feature}`)}
                 </Text>

@@ -3,6 +3,7 @@ import {spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
   sourceRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  halfWidth: {minWidth: '47%'},
   features: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,14 +18,15 @@ import RecordLayout from '../RecordLayout';
 
 type Props = {wasCancelled: boolean; onRecord: () => void};
 
-// The button's label needs this diameter.
-const MIN_BUTTON_SIZE = 152;
+// The diameters that the button's label needs.
+const MIN_BUTTON_SIZES = {regularText: 152, largeText: 196};
 const BUTTON_SIZE_FRACTION = 0.56;
 
 export default function IdleView({wasCancelled, onRecord}: Props): ReactElement {
   const {t} = useTranslation();
   const {isPremium} = usePremiumGate();
   const {isTwoPane, isLandscapeTablet, hasLargeText} = useLayout();
+  const minButtonSize = MIN_BUTTON_SIZES[hasLargeText ? 'largeText' : 'regularText'];
   const {name, context} = getBabyTextOptions(useActiveBaby());
   useAnnouncement(wasCancelled ? t('cry.cancelled.title') : null);
 
@@ -52,7 +53,7 @@ export default function IdleView({wasCancelled, onRecord}: Props): ReactElement 
         body={wasCancelled ? t('cry.cancelled.body') : t('cry.idle.body', {context})}
         renderControl={size => (
           <RecordButton
-            size={Math.max(MIN_BUTTON_SIZE, BUTTON_SIZE_FRACTION * size)}
+            size={Math.max(minButtonSize, BUTTON_SIZE_FRACTION * size)}
             onPress={onRecord}
           />
         )}>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Trans, useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {NeedEvidence} from '../../../../domain/cry/ranking/types';
+import {useLayout} from '../../../../hooks/useLayout';
 import {formatDuration} from '../../../../i18n/formatDuration';
 import {colors, entryColors} from '../../../../theme';
 import Text from '../../../UI/Text';
@@ -14,6 +15,7 @@ export default function NeedEvidenceRow({
   evidence: {need, elapsedMinutes, usualMinutes, usualSource},
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const widthPerMinute = MAX_BAR_WIDTH / Math.max(elapsedMinutes, usualMinutes);
   const bars = [
     {
@@ -28,8 +30,8 @@ export default function NeedEvidenceRow({
     },
   ];
   return (
-    <View style={styles.row}>
-      <View accessible style={styles.text}>
+    <View style={!hasLargeText && styles.row}>
+      <View accessible style={!hasLargeText && styles.text}>
         <Text variant="bodySmall">
           <Trans
             i18nKey={`cry.evidence.${need}.elapsed`}

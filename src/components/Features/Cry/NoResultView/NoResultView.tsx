@@ -12,6 +12,7 @@ import microphoneArt from '../../../../assets/svg/illustration-microphone-denied
 import noCryArt from '../../../../assets/svg/illustration-no-cry.svg';
 import {useServices} from '../../../../context/ServicesContext';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {useLayout} from '../../../../hooks/useLayout';
 import {usePremiumGate} from '../../../../hooks/usePremiumGate';
 import {colors} from '../../../../theme';
 import Screen from '../../../Layout/Screen';
@@ -40,6 +41,8 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
   const {permissions} = useServices();
   const {isPremium} = usePremiumGate();
   const {fontScale} = useWindowDimensions();
+  const {hasLargeText, isShortScreen} = useLayout();
+  const isDisclaimerPinned = !hasLargeText && !isShortScreen;
   const {art, firstIcon, secondIcon} = APPEARANCE[status];
   const title = t(`cry.${status}.title`);
   const noCryBody = isPremium ? undefined : t('cry.noCry.freeCheckKept');
@@ -56,7 +59,7 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
       ) : (
         <Button icon={MicIcon} label={t('cry.listenAgain')} onPress={onRecord} />
       )}
-      <DisclaimerFooter />
+      {isDisclaimerPinned && <DisclaimerFooter />}
     </>
   );
 
@@ -82,6 +85,7 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
           />
         </ListCard>
       </EmptyState>
+      {!isDisclaimerPinned && <DisclaimerFooter />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ const RING_SIZE_FRACTION = 0.69;
 
 export default function ProgressView({status, onCancel}: Props): ReactElement {
   const {t} = useTranslation();
-  const {isLandscapeTablet} = useLayout();
+  const {isLandscapeTablet, hasLargeText} = useLayout();
   const isRecording = status === 'recording';
   const title = t(`cry.${status}.title`);
   useAnnouncement(title);
@@ -40,9 +40,10 @@ export default function ProgressView({status, onCancel}: Props): ReactElement {
       iconColor={isRecording ? entryColors.temperature : undefined}
     />
   );
+  const privacyNote = <IconCaption icon={ShieldCheckIcon} text={t('cry.privacy')} />;
   const footer = (
     <>
-      <IconCaption icon={ShieldCheckIcon} text={t('cry.privacy')} />
+      {!hasLargeText && privacyNote}
       <Button variant="secondary" isCompact label={t('common.cancel')} onPress={onCancel} />
       <DisclaimerFooter hasHelpLink={false} />
     </>
@@ -77,6 +78,7 @@ export default function ProgressView({status, onCancel}: Props): ReactElement {
           </View>
         )}
       </RecordLayout>
+      {hasLargeText && privacyNote}
     </Screen>
   );
 }

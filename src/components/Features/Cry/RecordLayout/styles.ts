@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
   landscapeDetails: {flex: 2, justifyContent: 'center'},
   heading: {gap: spacing.xs},
   circles: {flexGrow: 1, height: 152, maxHeight: MAX_CIRCLES_SIZE},
-  largeTextCircles: {height: 300},
+  largeTextCircles: {height: 260},
   tabletCircles: {maxHeight: 560},
   landscapeCircles: {flex: 3},
   layer: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center'},

@@ -1,7 +1,9 @@
 import RulerIcon from 'lucide-react-native/icons/ruler';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {settingsSchema} from '../../../../domain/settings/types';
+import {useLayout} from '../../../../hooks/useLayout';
 import {useSaveTask} from '../../../../hooks/useSaveTask';
 import {useAppDispatch, useAppSelector} from '../../../../hooks/useStore';
 import {selectUnits} from '../../../../redux/selectors/settingsSelectors';
@@ -12,6 +14,7 @@ import {styles} from './styles';
 
 export default function UnitsRow(): ReactElement {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const dispatch = useAppDispatch();
   const {runSave} = useSaveTask();
   const selectedUnits = useAppSelector(selectUnits);
@@ -19,20 +22,24 @@ export default function UnitsRow(): ReactElement {
     value,
     label: t(`settings.units.${value}`),
   }));
-  return (
-    <ListRow
-      icon={RulerIcon}
-      title={t('settings.units.title')}
-      trailing={
-        <SegmentedControl
-          label={t('settings.units.title')}
-          isCompact
-          options={options}
-          value={selectedUnits}
-          onChange={units => runSave(() => dispatch(saveSettings({units})))}
-          style={styles.control}
-        />
-      }
+  const control = (
+    <SegmentedControl
+      label={t('settings.units.title')}
+      isCompact={!hasLargeText}
+      options={options}
+      value={selectedUnits}
+      onChange={units => runSave(() => dispatch(saveSettings({units})))}
+      style={hasLargeText ? styles.stackedControl : styles.control}
     />
+  );
+  return (
+    <View>
+      <ListRow
+        icon={RulerIcon}
+        title={t('settings.units.title')}
+        trailing={!hasLargeText && control}
+      />
+      {hasLargeText && control}
+    </View>
   );
 }

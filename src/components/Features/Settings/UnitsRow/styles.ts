@@ -3,4 +3,5 @@ import {spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
   control: {marginVertical: -spacing.xs},
+  stackedControl: {marginBottom: spacing.md},
 });
