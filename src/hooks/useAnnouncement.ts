@@ -1,11 +1,24 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
+
+type Options = {
+  /** Waits for the current speech, which VoiceOver otherwise interrupts. */
+  isQueued?: boolean;
+};
 
 /** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | null | undefined): void {
+export function useAnnouncement(
+  message: string | null | undefined,
+  {isQueued = false}: Options = {},
+): void {
   useEffect(() => {
-    if (message) {
+    if (!message) {
+      return;
+    }
+    if (isQueued && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
+    } else {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isQueued, message]);
 }

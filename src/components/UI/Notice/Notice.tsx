@@ -24,7 +24,7 @@ export default function Notice({
   icon: Icon = TriangleAlertIcon,
   children,
 }: Props): ReactElement {
-  useAnnouncement(tone === 'danger' || tone === 'warning' ? title : null);
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? title : null, {isQueued: true});
   return (
     <View style={[styles.notice, {borderColor: `${colors[tone]}73`}]}>
       <Icon size={sizes.icon} color={colors[tone]} />

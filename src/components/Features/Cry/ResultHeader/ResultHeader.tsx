@@ -20,7 +20,7 @@ export default function ResultHeader({result: {checkedAt, ranking}}: Props): Rea
   const navigation = useNavigation();
   const {formatTime} = useTimeFormat();
   const headline = formatCryHeadline(ranking.topReason, ranking.scores[ranking.topReason]);
-  useAnnouncement(headline);
+  useAnnouncement(headline, {isQueued: true});
   return (
     <View style={styles.header}>
       <Illustration xml={REASON_APPEARANCE[ranking.topReason].art} size={108} />
