@@ -62,7 +62,7 @@ export default function DeleteAllSheet({onConfirm, onClose}: Props): ReactElemen
             key={type}
             isCompact
             label={t(`settings.deletion.${type}`)}
-            value={String(recordCounts[type])}
+            value={t('transfer.count', {count: recordCounts[type]})}
           />
         ))}
       </Card>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {WeightPoint} from '../../../../domain/growth/weightHistory';
-import {GRAMS_PER_KG} from '../../../../domain/units/conversion';
+import {convertPoundsToKg, GRAMS_PER_KG} from '../../../../domain/units/conversion';
 import {useNow} from '../../../../hooks/useNow';
 import {useUnitFormat} from '../../../../hooks/useUnitFormat';
 import type {QuantityPart} from '../../../../i18n/formatDuration';
@@ -18,11 +18,16 @@ type Props = {latest: WeightPoint; previous: WeightPoint | undefined};
 export default function LatestWeight({latest, previous}: Props): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
-  const {getWeightParts, getMassParts} = useUnitFormat();
+  const {units, getWeightParts, getMassParts} = useUnitFormat();
 
   function getChangeParts(changeKg: number): QuantityPart[] {
-    const [{value, unit}] = getMassParts(GRAMS_PER_KG * Math.abs(changeKg));
-    return [{value: `${changeKg < 0 ? '−' : '+'}${value}`, unit}];
+    const absoluteKg = Math.abs(changeKg);
+    const majorUnitKg = units === 'metric' ? 1 : convertPoundsToKg(1);
+    const [firstPart, ...otherParts] =
+      absoluteKg < majorUnitKg
+        ? getMassParts(absoluteKg * GRAMS_PER_KG)
+        : getWeightParts(absoluteKg);
+    return [{...firstPart, value: `${changeKg < 0 ? '−' : '+'}${firstPart.value}`}, ...otherParts];
   }
 
   return (
