@@ -13,7 +13,7 @@ export function createBrowserReminders(): Reminders {
     openExactAlarmSettings: async () => notificationState.setValue('granted'),
     async replaceReminders(reminders) {
       if (notificationState.getValue() === 'scheduling fails') {
-        throw new Error('Simulated scheduling failure');
+        throw new Error('Injected scheduling failure');
       }
       timeoutIds.forEach(timeoutId => window.clearTimeout(timeoutId));
       timeoutIds = reminders.map(({time, title, body}) =>

@@ -3,7 +3,11 @@ import {useEffect, useRef} from 'react';
 import {routes} from '../constants/routes';
 import {useServices} from '../context/ServicesContext';
 import {toCalendarDate} from '../domain/time/calendarDate';
-import {selectCryStatus, selectIsCryCheckRunning} from '../redux/selectors/crySelectors';
+import {
+  selectCryStatus,
+  selectCryUsage,
+  selectIsCryCheckRunning,
+} from '../redux/selectors/crySelectors';
 import {cryOutcomeDismissed, type CryStatus} from '../redux/slices/crySlice';
 import {runCryAnalysis} from '../redux/thunks/cryThunks';
 import {useIsScreenVisible} from './useIsScreenVisible';
@@ -24,7 +28,7 @@ export function useCryCheck(): CryCheck {
   const isVisible = useIsScreenVisible();
   const status = useAppSelector(selectCryStatus);
   const isRunning = useAppSelector(selectIsCryCheckRunning);
-  const usage = useAppSelector(state => state.cryUsage);
+  const usage = useAppSelector(selectCryUsage);
   const controllerRef = useRef<AbortController | null>(null);
 
   // An earlier outcome is cleared when the user returns, for example from the system settings.

@@ -28,7 +28,7 @@ export function createFakeReminders(): FakeReminders {
     },
     async replaceReminders(reminders) {
       if (fake.failsScheduling) {
-        throw new Error('Simulated scheduling failure');
+        throw new Error('Injected scheduling failure');
       }
       fake.scheduledReminders = reminders;
     },

@@ -1,6 +1,7 @@
 import type {SeedOptions} from '../../../test/buildSeed';
 import {createTestStore} from '../../../test/createTestStore';
 import {BABY_ID, buildBaby, buildSleepEntry, DEFAULT_NOW, toInstant} from '../../../test/factories';
+import {flushPromises} from '../../../test/flushPromises';
 import {allDataDeleted, appStatusChanged, babyRemoved, persistedSlicesReplaced} from '../actions';
 import {deleteEntry, startSleep, updateEntry} from '../thunks/diaryThunks';
 import {saveReminderSetting} from '../thunks/reminderThunks';
@@ -9,10 +10,6 @@ import type {AppThunk} from '../types';
 
 const nap = buildSleepEntry({startAt: '2027-01-14T12:40', endAt: '2027-01-14T13:50'});
 const twin = buildBaby({id: 'twin', name: 'Theo', lastWakeAt: toInstant('2027-01-14T14:10')});
-
-async function flushPromises() {
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 async function createReminderStore(state: SeedOptions['state'] = {}) {
   const {store, services} = await createTestStore({

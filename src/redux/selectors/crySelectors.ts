@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {CryCheckResult} from '../../domain/cry/cryCheck';
 import type {CareSnapshot} from '../../domain/cry/ranking/types';
-import type {CryReason} from '../../domain/cry/types';
+import type {CryReason, CryUsage} from '../../domain/cry/types';
 import {getMonthKey} from '../../domain/diary/entryQueries';
 import type {CryStatus} from '../slices/crySlice';
 import type {RootState} from '../types';
@@ -18,6 +18,10 @@ export function selectIsCryCheckRunning({cry}: RootState): boolean {
 
 export function selectCryResult(state: RootState): CryCheckResult | null {
   return state.cry.result;
+}
+
+export function selectCryUsage(state: RootState): CryUsage {
+  return state.cryUsage;
 }
 
 export const selectCareSnapshot = createSelector(

@@ -1,12 +1,12 @@
 import {memo, type ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {colors, entryColors} from '../../../theme';
+import {SPARKLE_PATH} from '../shapes';
 
 type Props = {size: number};
 
 // Coordinates are in a 350-point square.
 const RING_RADII = [175, 145, 115];
-const SPARKLE_PATH = 'M0 -7Q1 -1 7 0Q1 1 0 7Q-1 1 -7 0Q-1 -1 0 -7Z';
 const SPARKLES = [
   {transform: 'translate(30 46)', fill: colors.primary},
   {transform: 'translate(326 70) scale(0.75)', fill: entryColors.sleep},

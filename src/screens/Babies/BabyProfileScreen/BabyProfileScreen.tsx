@@ -1,4 +1,4 @@
-import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import BabyDetailsFields from '../../../components/Features/Babies/BabyDetailsFields';
@@ -39,18 +39,18 @@ export default function BabyProfileScreen({route}: ScreenProps<'BabyProfile'>): 
     });
   }
 
-  const submit = handleSubmit(details => saveAndClose(saveBabyDetails(baby, details)));
+  const submitDetails = handleSubmit(details => saveAndClose(saveBabyDetails(baby, details)));
 
   return (
     <Screen
       hasTextInput
       header={<NavigationBar title={t(baby ? 'babies.profile.title' : 'babies.switcher.add')} />}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submit} />}>
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitDetails} />}>
       <BabyDetailsFields control={control} />
       {baby && babies.length > 1 && (
         <ListCard>
           <ListRow
-            icon={Trash2Icon}
+            icon={TrashIcon}
             iconColor={colors.danger}
             titleColor="danger"
             title={t('babies.profile.remove')}
@@ -61,7 +61,7 @@ export default function BabyProfileScreen({route}: ScreenProps<'BabyProfile'>): 
       )}
       {baby && isConfirmingRemoval && (
         <ConfirmationSheet
-          icon={Trash2Icon}
+          icon={TrashIcon}
           title={t('babies.removal.title', {name: getBabyTextOptions(baby).name})}
           body={t('babies.removal.body')}
           confirmLabel={t('babies.removal.confirm')}

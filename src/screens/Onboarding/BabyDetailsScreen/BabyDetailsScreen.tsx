@@ -23,7 +23,7 @@ export default function BabyDetailsScreen(): ReactElement {
   const baby = useAppSelector(selectOptionalActiveBaby);
   const {control, handleSubmit} = useBabyDetailsForm(baby);
 
-  const submit = handleSubmit(details =>
+  const submitDetails = handleSubmit(details =>
     runSave(async () => {
       await dispatch(saveBabyDetails(baby, details));
       continueOnboarding();
@@ -34,7 +34,7 @@ export default function BabyDetailsScreen(): ReactElement {
     <Screen
       hasTextInput
       header={<StepIndicator stepNumber={1} />}
-      footer={<Button label={t('common.continue')} isLoading={isSaving} onPress={submit} />}>
+      footer={<Button label={t('common.continue')} isLoading={isSaving} onPress={submitDetails} />}>
       <View style={styles.introduction}>
         <Text role="heading" variant="title1" style={styles.title}>
           {t('onboarding.details.title')}

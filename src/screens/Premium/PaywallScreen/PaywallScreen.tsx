@@ -21,6 +21,7 @@ import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useNow} from '../../../hooks/useNow';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import {useAppSelector} from '../../../hooks/useStore';
+import {selectCryUsage} from '../../../redux/selectors/crySelectors';
 import {styles} from './styles';
 
 export default function PaywallScreen(): ReactElement {
@@ -29,7 +30,7 @@ export default function PaywallScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const {status, purchase, restore} = useBillingRequest();
   const {isPremium, isLocked} = usePremiumGate();
-  const usage = useAppSelector(state => state.cryUsage);
+  const usage = useAppSelector(selectCryUsage);
   const today = toCalendarDate(useNow());
 
   return (

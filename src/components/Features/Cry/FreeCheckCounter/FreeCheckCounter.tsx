@@ -6,12 +6,13 @@ import {countRemainingCryChecks, FREE_CRY_CHECKS_PER_DAY} from '../../../../doma
 import {toCalendarDate} from '../../../../domain/time/calendarDate';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../hooks/useStore';
+import {selectCryUsage} from '../../../../redux/selectors/crySelectors';
 import Text from '../../../UI/Text';
 import {styles} from './styles';
 
 export default function FreeCheckCounter(): ReactElement {
   const {t} = useTranslation();
-  const usage = useAppSelector(state => state.cryUsage);
+  const usage = useAppSelector(selectCryUsage);
   const remainingCount = countRemainingCryChecks(usage, toCalendarDate(useNow()));
   return (
     <View style={styles.row}>

@@ -3,7 +3,7 @@ import SunIcon from 'lucide-react-native/icons/sun';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import asleepIllustration from '../../../../assets/svg/illustration-asleep.svg';
+import asleepArt from '../../../../assets/svg/illustration-asleep.svg';
 import {routes} from '../../../../constants/routes';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import type {DiarySnapshot} from '../../../../domain/sleep/types';
@@ -27,7 +27,7 @@ export default function AsleepPane({snapshot, entry, dialWidth, onWake}: Props):
       <View style={styles.dial}>
         <ConcentricCircles size={dialWidth} />
         <View accessible role="timer" style={styles.readout}>
-          <Illustration xml={asleepIllustration} style={styles.illustration} />
+          <Illustration xml={asleepArt} style={styles.illustration} />
           <Text variant="bodySmall" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {t('sleep.asleep.label', babyText)}
           </Text>

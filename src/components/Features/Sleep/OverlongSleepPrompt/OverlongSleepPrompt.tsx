@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import wakeTimeIllustration from '../../../../assets/svg/illustration-wake-time.svg';
+import wakeTimeArt from '../../../../assets/svg/illustration-wake-time.svg';
 import {routes} from '../../../../constants/routes';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import {MAX_SLEEP_HOURS} from '../../../../domain/diary/validateEntry';
@@ -23,7 +23,7 @@ export default function OverlongSleepPrompt({entry}: Props): ReactElement {
   const {formatDayAndTime} = useTimeFormat();
   return (
     <EmptyState
-      illustration={wakeTimeIllustration}
+      illustration={wakeTimeArt}
       title={t('sleep.overlong.title')}
       body={t('sleep.overlong.body', {...getBabyTextOptions(baby), hours: MAX_SLEEP_HOURS})}>
       <IconCaption

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import wakeTimeIllustration from '../../../../assets/svg/illustration-wake-time.svg';
+import wakeTimeArt from '../../../../assets/svg/illustration-wake-time.svg';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
@@ -20,7 +20,7 @@ export default function WakeTimePrompt({staleWakeTime, onStartNap}: Props): Reac
   const {formatDayAndTime} = useTimeFormat();
   return (
     <EmptyState
-      illustration={wakeTimeIllustration}
+      illustration={wakeTimeArt}
       title={t('sleep.wakeTime.title', getBabyTextOptions(baby))}
       body={
         staleWakeTime

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {colors, entryColors} from '../../../../theme';
+import {SPARKLE_PATH} from '../../../UI/shapes';
 import {CENTER, CLOSE_ANGLE, END_ANGLE, getArcPath, START_ANGLE, VIEW_BOX} from './geometry';
 
 type Props = {openAngle: number; currentAngle: number};
@@ -9,7 +10,6 @@ const STROKE_WIDTH = 16;
 /** Separates the round caps of neighbouring arcs. */
 const CAP_ANGLE = 4;
 const RING_RADII = [114, 91];
-const SPARKLE_PATH = 'M0 -7Q1 -1 7 0Q1 1 0 7Q-1 1 -7 0Q-1 -1 0 -7Z';
 
 export default function GaugeTrack({openAngle, currentAngle}: Props): ReactElement {
   const arcs = [
