@@ -13,7 +13,7 @@ const INTERVALS_MS = {second: millisecondsInSecond, minute: millisecondsInMinute
 export function useNow(precision: keyof typeof INTERVALS_MS = 'minute'): Date {
   const isVisible = useIsScreenVisible();
   const timedRecords = useAppSelector(
-    state => [state.diary, state.babies, state.feedTimers],
+    state => [state.diary.entriesByMonth, state.babies, state.feedTimers],
     shallowEqual,
   );
   const [tickCount, setTickCount] = useState(0);

@@ -51,6 +51,30 @@ export function listEntriesInRange(
     .filter(entry => entry.babyId === babyId);
 }
 
+// A search for a rare type visits every month. Months are immutable, so each version is scanned once.
+const typeIndexCache = new WeakMap<Entry[], Partial<Record<EntryType, Entry[]>>>();
+
+function filterMonthByType<Type extends EntryType>(
+  monthEntries: Entry[],
+  type: Type,
+): EntryOfType<Type>[] {
+  const entriesByType = typeIndexCache.get(monthEntries) ?? {};
+  typeIndexCache.set(monthEntries, entriesByType);
+  entriesByType[type] ??= monthEntries.filter(entry => entry.type === type);
+  return entriesByType[type] as EntryOfType<Type>[];
+}
+
+/** Returns the entries of `babyId` and `type`, oldest first. */
+export function listEntriesOfType<Type extends EntryType>(
+  entriesByMonth: EntriesByMonth,
+  babyId: string,
+  type: Type,
+): EntryOfType<Type>[] {
+  return listMonthKeys(entriesByMonth)
+    .flatMap(monthKey => filterMonthByType(entriesByMonth[monthKey], type))
+    .filter(entry => entry.babyId === babyId);
+}
+
 /** Returns the entry of `babyId` and `type` with the latest `startAt` that satisfies `predicate`. */
 export function findLatestEntry<Type extends EntryType>(
   entriesByMonth: EntriesByMonth,
@@ -58,10 +82,10 @@ export function findLatestEntry<Type extends EntryType>(
   type: Type,
   predicate: (entry: EntryOfType<Type>) => boolean = () => true,
 ): EntryOfType<Type> | null {
-  const isMatch = (entry: Entry): entry is EntryOfType<Type> =>
-    isEntryOfType(entry, type) && entry.babyId === babyId && predicate(entry);
   for (const monthKey of listMonthKeys(entriesByMonth).reverse()) {
-    const match = entriesByMonth[monthKey].findLast(isMatch);
+    const match = filterMonthByType(entriesByMonth[monthKey], type).findLast(
+      entry => entry.babyId === babyId && predicate(entry),
+    );
     if (match) {
       return match;
     }

@@ -1,6 +1,6 @@
 import {getCorrectedBirthDate} from '../babies/age';
 import type {BabyProfile} from '../babies/types';
-import {listEntries} from '../diary/entryQueries';
+import {listEntriesOfType} from '../diary/entryQueries';
 import type {EntriesByMonth, WeightEntry} from '../diary/types';
 import {countDaysBetween, toCalendarDate} from '../time/calendarDate';
 import {computeWeightPercentile} from './weightForAge';
@@ -27,7 +27,7 @@ export function toWeightPoint(entry: WeightEntry, baby: BabyProfile): WeightPoin
 
 /** Returns the baby's weights, oldest first. */
 export function listWeightPoints(entriesByMonth: EntriesByMonth, baby: BabyProfile): WeightPoint[] {
-  return listEntries(entriesByMonth, baby.id)
-    .filter(entry => entry.type === 'weight')
-    .map(entry => toWeightPoint(entry, baby));
+  return listEntriesOfType(entriesByMonth, baby.id, 'weight').map(entry =>
+    toWeightPoint(entry, baby),
+  );
 }

@@ -10,7 +10,7 @@ export function startReminderListeners(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       appLaunched.match(action) ||
       (appStatusChanged.match(action) && action.payload === 'active') ||
-      state.diary !== previousState.diary ||
+      state.diary.entriesByMonth !== previousState.diary.entriesByMonth ||
       state.babies !== previousState.babies ||
       state.settings !== previousState.settings,
     effect: (_action, {dispatch}) => {

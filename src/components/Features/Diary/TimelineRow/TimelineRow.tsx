@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {routes} from '../../../../constants/routes';
+import {isRunningSleep} from '../../../../domain/diary/runningSleep';
 import type {Interval} from '../../../../domain/diary/sleepIntervals';
 import type {Entry} from '../../../../domain/diary/types';
 import {useEntryDescription} from '../../../../hooks/useEntryDescription';
@@ -22,7 +23,7 @@ const MAX_TIME_FONT_SCALE = 1.3;
 /** The value wraps under the title when less than this is left beside it. */
 const MIN_TITLE_WIDTH = 80;
 
-export default function TimelineRow({entry, day, now, isFirst, isLast}: Props): ReactElement {
+function TimelineRow({entry, day, now, isFirst, isLast}: Props): ReactElement {
   const navigation = useNavigation();
   const {uses24HourClock} = useRegionSettings();
   const {fontScale} = useWindowDimensions();
@@ -67,3 +68,16 @@ export default function TimelineRow({entry, day, now, isFirst, isLast}: Props): 
     </Touchable>
   );
 }
+
+/** Only the text of a running sleep depends on `now`. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.entry === next.entry &&
+    previous.day.startMs === next.day.startMs &&
+    previous.isFirst === next.isFirst &&
+    previous.isLast === next.isLast &&
+    !isRunningSleep(next.entry)
+  );
+}
+
+export default memo(TimelineRow, arePropsEqual);
