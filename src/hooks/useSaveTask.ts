@@ -1,6 +1,5 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {UnreadableMonthError} from '../domain/storage/errors';
 import {useShowToast} from './useShowToast';
 
 export type SaveTask = {
@@ -24,10 +23,8 @@ export function useSaveTask(): SaveTask {
     setIsSaving(true);
     try {
       await task();
-    } catch (error) {
-      const messageKey =
-        error instanceof UnreadableMonthError ? 'common.unreadableMonthError' : 'common.saveError';
-      showToast({message: t(messageKey), tone: 'danger'});
+    } catch {
+      showToast({message: t('common.saveError'), tone: 'danger'});
     } finally {
       isRunningRef.current = false;
       setIsSaving(false);

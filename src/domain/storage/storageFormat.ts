@@ -7,14 +7,18 @@ export const FORMAT_VERSION_KEY = 'formatVersion';
 export const STATE_KEY = 'state';
 const MONTH_KEY_PREFIX = 'entries/';
 
-export function toMonthStorageKey(monthKey: MonthKey): string {
-  return `${MONTH_KEY_PREFIX}${monthKey}`;
+/** A month has one segment, and gets another whenever all of its segments are unreadable. */
+export function toMonthStorageKey(monthKey: MonthKey, segmentIndex = 0): string {
+  const suffix = segmentIndex > 0 ? `/${segmentIndex}` : '';
+  return `${MONTH_KEY_PREFIX}${monthKey}${suffix}`;
 }
 
-export function listStoredMonths(storageKeys: string[]): MonthKey[] {
-  return storageKeys
-    .filter(key => key.startsWith(MONTH_KEY_PREFIX))
-    .map(key => key.slice(MONTH_KEY_PREFIX.length));
+export function isMonthStorageKey(storageKey: string): boolean {
+  return storageKey.startsWith(MONTH_KEY_PREFIX);
+}
+
+export function toMonthKey(storageKey: string): MonthKey {
+  return storageKey.split('/')[1];
 }
 
 /** Checks the identifying fields only: validating with `entrySchema` makes a launch six times slower. */

@@ -16,8 +16,6 @@ export default {
   yourBaby: 'your baby',
   yourBabyCapitalized: 'Your baby',
   saveError: "We couldn't save that. Free up some storage and try again.",
-  unreadableMonthError:
-    "We couldn't read that month, so we won't save over it. Restart Hushlet and try again.",
   discard: {
     title: 'Discard your changes?',
     body: "What you entered hasn't been saved.",

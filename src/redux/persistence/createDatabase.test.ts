@@ -1,7 +1,8 @@
 import {buildFeedEntry, groupEntriesByMonth} from '../../../test/factories';
-import {createFakeStorage} from '../../../test/fakes/createFakeStorage';
-import {UnreadableMonthError} from '../../domain/storage/errors';
+import {createFakeStorage, type FakeStorage} from '../../../test/fakes/createFakeStorage';
+import type {Entry} from '../../domain/diary/types';
 import {createDatabase} from './createDatabase';
+import {readStoredData} from './readStoredData';
 
 async function loadDatabase(values: Record<string, string> = {}) {
   const storage = createFakeStorage();
@@ -46,13 +47,73 @@ test.each(['[{"id": "entry-1", "ty', '{}', '[null]'])(
   },
 );
 
-test('never overwrites an unreadable month', async () => {
-  const {storage, database} = await loadDatabase({'entries/2026-12': '[{'});
+describe('an unreadable month', () => {
+  const earlierFeed = buildFeedEntry({startAt: '2027-01-02T10:00'});
+  const laterFeed = buildFeedEntry({startAt: '2027-01-14T10:00'});
 
-  const write = database.runExclusive(writer => writer.write({months: {'2026-12': []}}));
+  async function loadAndWriteMonth(storage: FakeStorage, entries: Entry[]) {
+    const database = createDatabase(storage);
+    await database.load();
+    await database.runExclusive(writer => writer.write({months: {'2027-01': entries}}));
+  }
 
-  await expect(write).rejects.toThrow(UnreadableMonthError);
-  expect(storage.values.get('entries/2026-12')).toBe('[{');
+  async function writeToUnreadableMonth(entries: Entry[]) {
+    const storage = createFakeStorage();
+    storage.values.set('entries/2027-01', '[{');
+    await loadAndWriteMonth(storage, entries);
+    return storage;
+  }
+
+  async function readMonth(storage: FakeStorage) {
+    return (await readStoredData(storage)).entriesByMonth['2027-01'];
+  }
+
+  test('is never overwritten', async () => {
+    const storage = await writeToUnreadableMonth([laterFeed]);
+
+    expect(storage.values.get('entries/2027-01')).toBe('[{');
+  });
+
+  test('stores new entries', async () => {
+    const storage = await writeToUnreadableMonth([laterFeed]);
+
+    expect(await readMonth(storage)).toEqual([laterFeed]);
+  });
+
+  test('keeps a second unreadable segment', async () => {
+    const storage = await writeToUnreadableMonth([earlierFeed]);
+    storage.values.set('entries/2027-01/1', '[');
+
+    await loadAndWriteMonth(storage, [laterFeed]);
+
+    expect(storage.values.get('entries/2027-01/1')).toBe('[');
+  });
+
+  test('is merged with the new entries once it is readable', async () => {
+    const storage = await writeToUnreadableMonth([laterFeed]);
+
+    storage.values.set('entries/2027-01', JSON.stringify([earlierFeed]));
+
+    expect(await readMonth(storage)).toEqual([earlierFeed, laterFeed]);
+  });
+
+  test('keeps the newer version of an entry that is in two segments', async () => {
+    const editedFeed = {...earlierFeed, amountMl: 120, updatedAt: laterFeed.updatedAt};
+    const storage = await writeToUnreadableMonth([editedFeed]);
+
+    storage.values.set('entries/2027-01', JSON.stringify([earlierFeed]));
+
+    expect(await readMonth(storage)).toEqual([editedFeed]);
+  });
+
+  test('does not restore an entry that was deleted after a merge', async () => {
+    const storage = await writeToUnreadableMonth([laterFeed]);
+    storage.values.set('entries/2027-01', JSON.stringify([earlierFeed]));
+
+    await loadAndWriteMonth(storage, [earlierFeed]);
+
+    expect(await readMonth(storage)).toEqual([earlierFeed]);
+  });
 });
 
 test('starts a task only after the previous one has settled', async () => {

@@ -1,11 +1,10 @@
-import type {EntriesByMonth, MonthKey} from '../../domain/diary/types';
-import {UnreadableMonthError} from '../../domain/storage/errors';
+import type {EntriesByMonth} from '../../domain/diary/types';
 import type {PersistedState} from '../../domain/storage/persistedState';
 import {serializeMonth} from '../../domain/storage/serializeMonth';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
-  listStoredMonths,
+  isMonthStorageKey,
   STATE_KEY,
   toMonthStorageKey,
 } from '../../domain/storage/storageFormat';
@@ -13,7 +12,7 @@ import type {KeyValueStorage} from '../../services/storage/types';
 import {readStoredData, type StoredData} from './readStoredData';
 
 export interface DatabaseWriter {
-  /** Writes the state and the given months in one transaction. Rejects for an unreadable month. */
+  /** Writes the state and the given months in one transaction. Unreadable values are never overwritten. */
   write(data: {state?: PersistedState; months?: EntriesByMonth}): Promise<void>;
   /** Deletes every month, the unreadable ones included. */
   deleteAllMonths(): Promise<void>;
@@ -28,7 +27,7 @@ export interface Database {
 /** The only writer to storage. Android runs storage calls concurrently, so they are serialized here. */
 export function createDatabase(storage: KeyValueStorage): Database {
   let isLoaded = false;
-  let unreadableMonths: MonthKey[] = [];
+  let writableKeysByMonth: StoredData['writableKeysByMonth'] = {};
   let lastTask: Promise<unknown> = Promise.resolve();
 
   const writer: DatabaseWriter = {
@@ -38,24 +37,24 @@ export function createDatabase(storage: KeyValueStorage): Database {
         values[STATE_KEY] = JSON.stringify(state);
       }
       for (const [monthKey, entries] of Object.entries(months)) {
-        if (unreadableMonths.includes(monthKey)) {
-          throw new UnreadableMonthError(monthKey);
-        }
-        values[toMonthStorageKey(monthKey)] = serializeMonth(entries);
+        const storageKeys = writableKeysByMonth[monthKey] ?? [toMonthStorageKey(monthKey)];
+        // `entries` includes the content of every readable segment, so the others are emptied.
+        storageKeys.forEach((storageKey, index) => {
+          values[storageKey] = serializeMonth(index === 0 ? entries : []);
+        });
       }
       await storage.setMany(values);
     },
     async deleteAllMonths() {
-      const monthKeys = listStoredMonths(await storage.getAllKeys());
-      await storage.removeMany(monthKeys.map(toMonthStorageKey));
-      unreadableMonths = [];
+      await storage.removeMany((await storage.getAllKeys()).filter(isMonthStorageKey));
+      writableKeysByMonth = {};
     },
   };
 
   return {
     async load() {
       const storedData = await readStoredData(storage);
-      unreadableMonths = storedData.unreadableMonths;
+      writableKeysByMonth = storedData.writableKeysByMonth;
       isLoaded = true;
       return storedData;
     },

@@ -16,6 +16,7 @@ test('opens format version 1 whole', async () => {
       '2027-01': versionOne['entries/2027-01'],
     },
     unreadableMonths: [],
+    writableKeysByMonth: {'2026-12': ['entries/2026-12'], '2027-01': ['entries/2027-01']},
   });
 });
 
