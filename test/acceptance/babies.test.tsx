@@ -22,6 +22,27 @@ test('adds a baby and makes it the active one', async () => {
   expect(screen.getByText('What is Noah telling you?')).toBeOnTheScreen();
 });
 
+test('adds a twin without choosing the birth date again', async () => {
+  const {user} = await openSwitcher();
+  await pressControl('Add a baby');
+  await user.paste(screen.getByLabelText('Name'), 'Noah');
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('button', {name: /^Noah, 10 weeks/})).toBeOnTheScreen();
+});
+
+test("does not offer one twin's Undo after a switch to the other", async () => {
+  await renderApp({state: twins});
+  await pressControl('Diary', 'tab');
+  await pressControl('Start sleep');
+  await pressControl(/Switch or add a baby/);
+
+  await pressControl(/Noah/, 'radio');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test("shows the other twin's own diary after a switch", async () => {
   const entries = [
     buildFeedEntry({startAt: '2027-01-14T14:00'}),

@@ -1,4 +1,5 @@
-import {createBabyDetailsSchema} from './babyDetails';
+import {buildBaby} from '../../../test/factories';
+import {createBabyDetailsSchema, suggestTwinDetails} from './babyDetails';
 
 const schema = createBabyDetailsSchema('2027-01-14');
 const form = {name: 'Mila', birthDate: '2026-11-02', sex: null, isBornEarly: false, dueDate: null};
@@ -25,4 +26,18 @@ test('stores a blank name as null', () => {
 
 test('drops the due date when Born early is off', () => {
   expect(schema.parse({...form, dueDate: '2026-11-26'}).dueDate).toBeNull();
+});
+
+test("suggests an infant's birth date and due date for a new baby", () => {
+  const dates = {birthDate: '2026-11-02', dueDate: '2026-12-01'};
+
+  expect(suggestTwinDetails([buildBaby(dates)], '2027-01-14')).toEqual({
+    ...dates,
+    name: null,
+    sex: null,
+  });
+});
+
+test("does not suggest a toddler's dates", () => {
+  expect(suggestTwinDetails([buildBaby({birthDate: '2025-11-02'})], '2027-01-14')).toBeNull();
 });

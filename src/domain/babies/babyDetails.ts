@@ -8,6 +8,9 @@ export const MAX_NAME_LENGTH = 40;
 /** A due date more than 20 weeks after the birth would be a birth before 20 weeks of gestation. */
 const MAX_DAYS_EARLY = 140;
 
+/** No sibling can have been born since a birth this recent, so an added baby is probably a twin. */
+const MAX_TWIN_PREFILL_AGE_DAYS = 300;
+
 export type BabyDetails = Pick<BabyProfile, 'name' | 'birthDate' | 'dueDate' | 'sex'>;
 
 export type BabyDetailsForm = {
@@ -25,7 +28,7 @@ export type BabyDetailsError =
   | 'dueDateNotAfterBirth'
   | 'dueDateTooLate';
 
-export function toBabyDetailsForm(baby: BabyProfile | null): BabyDetailsForm {
+export function toBabyDetailsForm(baby: BabyDetails | null): BabyDetailsForm {
   return {
     name: baby?.name ?? '',
     birthDate: baby?.birthDate ?? null,
@@ -33,6 +36,14 @@ export function toBabyDetailsForm(baby: BabyProfile | null): BabyDetailsForm {
     isBornEarly: Boolean(baby?.dueDate),
     dueDate: baby?.dueDate ?? null,
   };
+}
+
+/** Returns the initial details of a new baby who is probably the twin of one of `babies`. */
+export function suggestTwinDetails(babies: BabyProfile[], today: CalendarDate): BabyDetails | null {
+  const twin = babies.findLast(
+    ({birthDate}) => countDaysBetween(birthDate, today) <= MAX_TWIN_PREFILL_AGE_DAYS,
+  );
+  return twin ? {name: null, sex: null, birthDate: twin.birthDate, dueDate: twin.dueDate} : null;
 }
 
 function findDueDateError(

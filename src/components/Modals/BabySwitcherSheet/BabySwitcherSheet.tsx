@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {routes} from '../../../constants/routes';
 import {useActiveBaby} from '../../../hooks/useActiveBaby';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
+import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {selectBabies} from '../../../redux/selectors/babySelectors';
 import {settingsChanged} from '../../../redux/slices/settingsSlice';
@@ -20,6 +21,8 @@ export default function BabySwitcherSheet(): ReactElement {
   const closeSheet = useCloseScreen();
   const babies = useAppSelector(selectBabies);
   const activeBaby = useActiveBaby();
+  // An Undo that outlived the switch would change the diary of a baby that is not shown.
+  useHideToastOnMount();
 
   function selectBaby(activeBabyId: string): void {
     // A plain dispatch, so that the other baby's diary can be read when the disk is full.
