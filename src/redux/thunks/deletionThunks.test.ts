@@ -71,3 +71,15 @@ test("removes one twin's records and keeps the other's", async () => {
     entriesByMonth: {'2027-01': [twinFeed]},
   });
 });
+
+test('a deletion that is killed before its last write keeps the profile, so it can be repeated', async () => {
+  const {store, services} = await createTestStore({entries: [buildFeedEntry()]});
+  await jest.advanceTimersByTimeAsync(1000);
+  services.storage.setMany = () => new Promise(() => {});
+
+  store.dispatch(deleteAllData());
+  await jest.advanceTimersByTimeAsync(1000);
+
+  const {babies, diary} = (await launchStore(services)).getState();
+  expect([babies, diary.entriesByMonth]).toEqual([[buildBaby()], {}]);
+});
