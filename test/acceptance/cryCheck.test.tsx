@@ -90,6 +90,15 @@ test('shows the time since the start of the last feed', async () => {
   expect(screen.getByRole('button', {name: /Last feed/})).toHaveTextContent(/40 min/);
 });
 
+test('shows the time since a feed from before a 13-hour night', async () => {
+  await renderApp({
+    now: '2027-01-14T07:30',
+    entries: [buildFeedEntry({startAt: '2027-01-13T18:30'})],
+  });
+
+  expect(screen.getByRole('button', {name: /Last feed/})).toHaveTextContent(/13 h/);
+});
+
 test('opens When to get help from the footer', async () => {
   await renderApp();
 

@@ -1,3 +1,4 @@
+import {minutesInDay} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,11 +12,22 @@ import {styles} from './styles';
 
 type Props = {need: Need; elapsedTime: ElapsedTime; onPress: () => void};
 
+/** A feed or diaper from before a long night is stale as evidence, but it was logged. */
+function getDisplayedMinutes(need: Need, elapsedTime: ElapsedTime): number | null {
+  if (elapsedTime.status === 'unlogged') {
+    return null;
+  }
+  const {status, minutes} = elapsedTime;
+  const isOutdated = need === 'sleep' ? status === 'stale' : minutes >= minutesInDay;
+  return isOutdated ? null : minutes;
+}
+
 export default function ElapsedTimeChip({need, elapsedTime, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const Icon = entryIcons[need];
   const isRunning = elapsedTime.status === 'running';
-  const isKnown = elapsedTime.status === 'running' || elapsedTime.status === 'recent';
+  const minutes = getDisplayedMinutes(need, elapsedTime);
+  const isKnown = minutes !== null;
   return (
     <Touchable onPress={onPress} style={styles.chip}>
       <View style={styles.labelRow}>
@@ -32,7 +44,7 @@ export default function ElapsedTimeChip({need, elapsedTime, onPress}: Props): Re
         weight={isKnown ? 'semiBold' : 'regular'}
         color={isKnown ? 'textPrimary' : 'textSecondary'}
         maxFontSizeMultiplier={1.3}>
-        {isKnown ? formatDuration(elapsedTime.minutes) : t('cry.elapsed.unknown')}
+        {isKnown ? formatDuration(minutes) : t('cry.elapsed.unknown')}
       </Text>
     </Touchable>
   );
