@@ -29,7 +29,9 @@ export function useSuggestionActions({
   const quickLog = useQuickLog();
   const {formatVolume} = useUnitFormat();
   const {entriesByMonth, feedTimer} = useAppSelector(selectCareSnapshot);
-  const isAsleep = useElapsedTimes().sleep.status === 'running';
+  const elapsedTimes = useElapsedTimes();
+  const isFeeding = elapsedTimes.feed.status === 'running';
+  const isAsleep = elapsedTimes.sleep.status === 'running';
   const isPlaying = useAppSelector(selectIsPlaying);
   const lastFeed = findLatestEntry(entriesByMonth, babyId, 'feed');
   const lastDiaper = findLatestEntry(entriesByMonth, babyId, 'diaper');
@@ -58,7 +60,7 @@ export function useSuggestionActions({
       ? createAction('bottle', isLoggedSinceCheck(lastFeed), () =>
           quickLog.logBottle(bottleAmountMl),
         )
-      : createAction('feed', feedTimer !== null, () => quickLog.startFeedTimer()),
+      : createAction('feed', isFeeding, () => quickLog.startFeedTimer()),
     nap: createAction('nap', isAsleep, () => quickLog.startSleep()),
     diaper: createAction('diaper', isLoggedSinceCheck(lastDiaper), () => quickLog.logDiaper('wet')),
     sound: createAction('sound', isPlaying, () => dispatch(playCalmingSound())),

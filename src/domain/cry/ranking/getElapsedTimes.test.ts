@@ -34,10 +34,12 @@ test('prefers a later feed to a timer that was left running', () => {
   expect(feed).toEqual({status: 'recent', minutes: 20});
 });
 
-test('ignores a feed timer that needs an end time', () => {
-  const {feed} = getElapsedTimes(buildSnapshot({feedTimerStartAt: '2027-01-14T09:20'}));
+test('counts from the start of a feed timer that needs an end time', () => {
+  const entries = [buildFeedEntry({startAt: '2027-01-14T06:00'})];
 
-  expect(feed).toEqual({status: 'unlogged'});
+  const {feed} = getElapsedTimes(buildSnapshot({entries, feedTimerStartAt: '2027-01-14T09:20'}));
+
+  expect(feed).toEqual({status: 'recent', minutes: 300});
 });
 
 test('counts the time awake from a logged wake time', () => {

@@ -14,27 +14,28 @@ function countMinutesSince(time: Date | Instant, now: Date): number {
   return Math.max(0, differenceInMinutes(now, time));
 }
 
-function getTimeSinceEntry(
-  {baby, entriesByMonth, now}: DiarySnapshot,
-  type: 'feed' | 'diaper',
-): ElapsedTime {
-  const entry = findLatestEntry(entriesByMonth, baby.id, type);
-  if (!entry) {
+function getTimeSinceStart(record: {startAt: Instant} | null, now: Date): ElapsedTime {
+  if (!record) {
     return {status: 'unlogged'};
   }
-  const minutes = countMinutesSince(entry.startAt, now);
+  const minutes = countMinutesSince(record.startAt, now);
   return {status: minutes > MAX_CARE_INTERVAL_MINUTES ? 'stale' : 'recent', minutes};
 }
 
-function getTimeSinceFeed(snapshot: CareSnapshot): ElapsedTime {
-  const sinceEntry = getTimeSinceEntry(snapshot, 'feed');
-  if (!snapshot.feedTimer || isOverlongFeedTimer(snapshot.feedTimer, snapshot.now)) {
-    return sinceEntry;
-  }
-  const minutes = countMinutesSince(snapshot.feedTimer.startAt, snapshot.now);
+function getTimeSinceDiaper({baby, entriesByMonth, now}: DiarySnapshot): ElapsedTime {
+  return getTimeSinceStart(findLatestEntry(entriesByMonth, baby.id, 'diaper'), now);
+}
+
+function getTimeSinceFeed({baby, entriesByMonth, feedTimer, now}: CareSnapshot): ElapsedTime {
+  const entry = findLatestEntry(entriesByMonth, baby.id, 'feed');
   // A timer that was left running yields to a later entry.
-  const hasLaterEntry = sinceEntry.status === 'recent' && sinceEntry.minutes < minutes;
-  return hasLaterEntry ? sinceEntry : {status: 'running', minutes};
+  if (!feedTimer || (entry && entry.startAt > feedTimer.startAt)) {
+    return getTimeSinceStart(entry, now);
+  }
+  // An overlong timer has no known end, but its start is still the start of the last feed.
+  return isOverlongFeedTimer(feedTimer, now)
+    ? getTimeSinceStart(feedTimer, now)
+    : {status: 'running', minutes: countMinutesSince(feedTimer.startAt, now)};
 }
 
 function getTimeSinceWaking(snapshot: DiarySnapshot): ElapsedTime {
@@ -57,6 +58,6 @@ export function getElapsedTimes(snapshot: CareSnapshot): ElapsedTimes {
   return {
     feed: getTimeSinceFeed(snapshot),
     sleep: getTimeSinceWaking(snapshot),
-    diaper: getTimeSinceEntry(snapshot, 'diaper'),
+    diaper: getTimeSinceDiaper(snapshot),
   };
 }
