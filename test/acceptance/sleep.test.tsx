@@ -187,3 +187,11 @@ describe('reminder', () => {
     expect(reminders.scheduledReminders).toHaveLength(1);
   });
 });
+
+test("lists only today's part of a sleep across midnight, as the total counts it", async () => {
+  const nightSleep = buildSleepEntry({startAt: '2027-01-13T19:30', endAt: '2027-01-14T06:30'});
+
+  await openSleepTab({entries: [nightSleep]});
+
+  expect(screen.getByRole('button', {name: /Night sleep/})).toHaveTextContent(/6 h 30 min/);
+});

@@ -48,7 +48,8 @@ export default function SleepTodayCard({snapshot, isAwake}: Props): ReactElement
             ? `${formatTime(startMs)}–${formatTime(endMs)}`
             : t('sleep.today.since', {time: formatTime(startMs)})
         }
-        value={formatDuration(getMinutesBetween(startMs, endMs))}
+        // Only the part after midnight, as in the total and the diary.
+        value={formatDuration(getMinutesBetween(Math.max(startMs, day.startMs), endMs))}
         onPress={() => navigation.navigate(routes.ENTRY_EDITOR, {entryId: sleep.id})}
       />
     );
