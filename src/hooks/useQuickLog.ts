@@ -10,7 +10,8 @@ import {
   type UndoableThunk,
 } from '../redux/thunks/diaryThunks';
 import {startFeedTimer, stopFeedTimer} from '../redux/thunks/feedTimerThunks';
-import {saveChange} from '../redux/thunks/storageThunks';
+import {stopInterruptedSleep} from '../redux/thunks/sleepThunks';
+import {type Change, saveChange} from '../redux/thunks/storageThunks';
 import {useActiveBaby} from './useActiveBaby';
 import {useDiaryTask} from './useDiaryTask';
 import {useSaveTask} from './useSaveTask';
@@ -31,9 +32,10 @@ export type QuickLog = {
 
 /**
  * One-tap actions for the active baby. A success shows a toast with Undo and calls `onLogged`. A
- * failure shows an error toast, and a timer that needs an end time opens its editor.
+ * failure shows an error toast, and a timer that needs an end time opens its editor. With `wakeTime`,
+ * a feed or diaper also ends the sleep that was running then.
  */
-export function useQuickLog(onLogged?: () => void): QuickLog {
+export function useQuickLog(onLogged?: () => void, wakeTime?: Date): QuickLog {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {device} = useServices();
@@ -43,14 +45,22 @@ export function useQuickLog(onLogged?: () => void): QuickLog {
   const {isSaving, runSave} = useDiaryTask();
   const {runSave: runUndo} = useSaveTask();
 
-  function runAction(thunk: UndoableThunk, message: string): Promise<void> {
+  function confirmChange(message: string, inverse: Change): void {
+    const undo = (): Promise<void> => runUndo(() => dispatch(saveChange(inverse)));
+    dispatch(dateSelected(null));
+    device.playHaptic();
+    showToast({message, action: {label: t('common.undo'), onPress: undo}, isRaised: true});
+  }
+
+  function runAction(thunk: UndoableThunk, message: string, sleepEndTime?: Date): Promise<void> {
     return runSave(async () => {
       const inverse = await dispatch(thunk);
-      if (inverse) {
-        const undo = (): Promise<void> => runUndo(() => dispatch(saveChange(inverse)));
-        dispatch(dateSelected(null));
-        device.playHaptic();
-        showToast({message, action: {label: t('common.undo'), onPress: undo}, isRaised: true});
+      const sleepInverse =
+        sleepEndTime && (await dispatch(stopInterruptedSleep(babyId, sleepEndTime)));
+      if (sleepInverse) {
+        confirmChange(t('diary.toasts.withSleepStopped', {message}), {...inverse, ...sleepInverse});
+      } else if (inverse) {
+        confirmChange(message, inverse);
       }
       onLogged?.();
     });
@@ -62,17 +72,19 @@ export function useQuickLog(onLogged?: () => void): QuickLog {
       runAction(startSleep(babyId, startTime), t('diary.toasts.sleepStarted')),
     stopSleep: () => runAction(stopSleep(babyId), t('diary.toasts.sleepStopped')),
     startFeedTimer: (side, startTime) =>
-      runAction(startFeedTimer(babyId, side, startTime), t('diary.toasts.feedStarted')),
+      runAction(startFeedTimer(babyId, side, startTime), t('diary.toasts.feedStarted'), wakeTime),
     stopFeedTimer: () => runAction(stopFeedTimer(babyId), t('diary.toasts.feedStopped')),
     logBottle: (amountMl, time) =>
       runAction(
         logBottle(babyId, amountMl, time),
         t('diary.toasts.bottleLogged', {amount: formatVolume(amountMl)}),
+        wakeTime,
       ),
     logDiaper: (kind, time) =>
       runAction(
         logDiaper(babyId, kind, time),
         t('diary.toasts.diaperLogged', {kind: t(`diary.diaperKinds.${kind}`)}),
+        wakeTime,
       ),
   };
 }

@@ -26,7 +26,8 @@ export function useSuggestionActions({
 }: CryCheckResult): Partial<Record<Suggestion, SuggestionAction>> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const quickLog = useQuickLog();
+  // A baby who is fed or changed after a cry has been awake since the check.
+  const quickLog = useQuickLog(undefined, new Date(checkedAt));
   const {formatVolume} = useUnitFormat();
   const {entriesByMonth, feedTimer} = useAppSelector(selectCareSnapshot);
   const elapsedTimes = useElapsedTimes();

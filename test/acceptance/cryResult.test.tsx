@@ -1,8 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {synthesizeCry} from '../../dev/audio/synthesizeCry';
+import {createFeedTimer} from '../../src/domain/diary/feedTimer';
 import type {CryEntry, Entry} from '../../src/domain/diary/types';
 import {readStoredData} from '../../src/redux/persistence/readStoredData';
-import {buildFeedEntry, buildSleepEntry, buildTemperatureEntry} from '../factories';
+import {readStoredEntries} from '../diaryScreen';
+import {BABY_ID, buildFeedEntry, buildSleepEntry, buildTemperatureEntry} from '../factories';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {recordCry} from '../recordCry';
 import {pressControl, renderApp} from '../renderApp';
@@ -49,6 +51,43 @@ test('repeats the last bottle in one tap', async () => {
   expect(await readLatestEntry(services)).toMatchObject({
     amountMl: 120,
     startAt: expect.stringContaining('T14:20'),
+  });
+});
+
+test('asks for the end of a forgotten feed timer before a new feed', async () => {
+  const feedTimers = [createFeedTimer(BABY_ID, 'left', new Date('2027-01-14T10:20'))];
+  const {services} = await renderApp({state: {feedTimers}});
+  await recordCry(services);
+
+  await pressControl('Start a feed');
+
+  expect(screen.getByText('This feed needs an end time')).toBeOnTheScreen();
+});
+
+describe('with a running sleep', () => {
+  const runningSleep = buildSleepEntry({startAt: '2027-01-14T12:30'});
+
+  test('a feed ends the sleep at the time of the check', async () => {
+    const services = await openResult([runningSleep]);
+    jest.setSystemTime(new Date('2027-01-14T14:25'));
+
+    await pressControl('Start a feed');
+
+    expect(await readStoredEntries(services)).toMatchObject([
+      {endAt: expect.stringContaining('T14:20')},
+    ]);
+  });
+
+  test('undoing the feed resumes the sleep', async () => {
+    const services = await openResult([runningSleep]);
+    await pressControl('Start a feed');
+
+    await pressControl('Undo');
+
+    expect(await readStoredData(services.storage)).toMatchObject({
+      entriesByMonth: {'2027-01': [runningSleep]},
+      state: {feedTimers: []},
+    });
   });
 });
 

@@ -29,6 +29,7 @@ export default {
     feedStopped: 'Feed saved',
     bottleLogged: '{{amount}} bottle logged',
     diaperLogged: '{{kind}} diaper logged',
+    withSleepStopped: '{{message}}, and sleep saved',
     saved: '{{type}} saved',
     deleted: '{{type}} deleted',
   },
@@ -106,7 +107,12 @@ export default {
   },
   unreadable: {
     title: "We couldn't read {{months}}",
-    body: "Those entries are hidden and won't be saved over. The rest of your diary works as usual. Restart Hushlet to try again.",
+    body: 'Those entries are hidden, not deleted, and you can keep logging. Restart Hushlet to try again, or restore a backup.',
+  },
+  future: {
+    title: 'An entry is dated in the future',
+    body: "Check your phone's date and time. If they are right, change the entry's time.",
+    edit: 'Edit the entry',
   },
   editor: {
     editTitle: 'Edit {{noun}}',
