@@ -16,22 +16,27 @@ export function toSleepInterval(sleep: EntryDraft<'sleep'>, now: Date): SleepInt
   return {startMs, endMs, isNight};
 }
 
-/** Returns the disjoint intervals in which the baby slept. `entries` must be sorted by `startAt`. */
-export function mergeSleepIntervals(entries: Entry[], now: Date): SleepInterval[] {
-  const intervals: SleepInterval[] = [];
-  for (const entry of entries) {
-    if (entry.type !== 'sleep' || isOverlongSleep(entry, now)) {
-      continue;
-    }
-    const interval = toSleepInterval(entry, now);
-    const previous = intervals.at(-1);
-    if (previous && interval.startMs < previous.endMs) {
-      previous.endMs = Math.max(previous.endMs, interval.endMs);
+/** Joins `intervals` that overlap or are less than `thresholdMs` apart. They must be sorted by `startMs`. */
+export function mergeIntervals<Item extends Interval>(intervals: Item[], thresholdMs = 0): Item[] {
+  const merged: Item[] = [];
+  for (const interval of intervals) {
+    const previous = merged.at(-1);
+    if (previous && interval.startMs - previous.endMs < thresholdMs) {
+      merged[merged.length - 1] = {...previous, endMs: Math.max(previous.endMs, interval.endMs)};
     } else {
-      intervals.push(interval);
+      merged.push(interval);
     }
   }
-  return intervals;
+  return merged;
+}
+
+/** Returns the disjoint intervals in which the baby slept. `entries` must be sorted by `startAt`. */
+export function mergeSleepIntervals(entries: Entry[], now: Date): SleepInterval[] {
+  const intervals = entries
+    .filter(entry => entry.type === 'sleep')
+    .filter(sleep => !isOverlongSleep(sleep, now))
+    .map(sleep => toSleepInterval(sleep, now));
+  return mergeIntervals(intervals);
 }
 
 /** Returns the parts of `intervals` that are inside `bounds`. */

@@ -1,5 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
-import type {Interval} from '../diary/sleepIntervals';
+import {mergeIntervals, type Interval} from '../diary/sleepIntervals';
 import type {Entry} from '../diary/types';
 
 /** Entries closer than this are one episode: a brief waking, or the second side of a feed. */
@@ -16,16 +16,7 @@ export function getMinutesBetween(startMs: number, endMs: number): number {
 
 /** `intervals` must be sorted by `startMs`. */
 export function mergeIntoEpisodes(intervals: Interval[], type: EpisodeType): Interval[] {
-  const episodes: Interval[] = [];
-  for (const {startMs, endMs} of intervals) {
-    const previous = episodes.at(-1);
-    if (previous && getMinutesBetween(previous.endMs, startMs) < MERGE_THRESHOLD_MINUTES[type]) {
-      previous.endMs = Math.max(previous.endMs, endMs);
-    } else {
-      episodes.push({startMs, endMs});
-    }
-  }
-  return episodes;
+  return mergeIntervals(intervals, MERGE_THRESHOLD_MINUTES[type] * millisecondsInMinute);
 }
 
 /**
