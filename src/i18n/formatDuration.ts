@@ -8,6 +8,13 @@ export function joinQuantityParts(parts: QuantityPart[]): string {
   return parts.map(({value, unit}) => (unit ? `${value} ${unit}` : value)).join(' ');
 }
 
+/** Appends the later parts to the first one's unit, so that only the first number is large. */
+export function collapseQuantityParts([firstPart, ...otherParts]: QuantityPart[]): QuantityPart[] {
+  return [
+    {value: firstPart.value, unit: `${firstPart.unit} ${joinQuantityParts(otherParts)}`.trim()},
+  ];
+}
+
 /** "45 min", "3 h" or "3 h 10 min", rounded to the minute. */
 export function getDurationParts(durationMinutes: number): QuantityPart[] {
   const totalMinutes = Math.max(0, Math.round(durationMinutes));

@@ -1,4 +1,5 @@
 import {convertFluidOuncesToMl, convertPoundsToKg} from '../domain/units/conversion';
+import {joinQuantityParts} from './formatDuration';
 import {createUnitFormat} from './formatUnits';
 
 const metric = createUnitFormat('metric', '.');
@@ -24,6 +25,17 @@ test.each([
 
 test('carries ounces that round to 16 into the pounds', () => {
   expect(imperial.formatWeight(convertPoundsToKg(7, 15.97))).toBe('8 lb 0 oz');
+});
+
+test.each([
+  ['metric', 0.644, '+644 g'],
+  ['metric', -1.2, '−1.2 kg'],
+  ['imperial', 0.2, '+7.1 oz'],
+  ['imperial', 0.644, '+1 lb 6.7 oz'],
+] as const)('in %s units, shows a change of %d kg as %s', (units, changeKg, expected) => {
+  const parts = createUnitFormat(units, '.').getWeightChangeParts(changeKg);
+
+  expect(joinQuantityParts(parts)).toBe(expected);
 });
 
 test("uses the device's decimal comma", () => {

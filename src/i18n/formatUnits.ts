@@ -4,6 +4,8 @@ import {
   convertGramsToOunces,
   convertKgToPoundsAndOunces,
   convertMlToFluidOunces,
+  convertPoundsToKg,
+  GRAMS_PER_KG,
 } from '../domain/units/conversion';
 import {formatDecimal, formatFixedDecimal, roundDecimal} from '../domain/units/decimal';
 import type {UnitName} from '../domain/units/inputScales';
@@ -16,8 +18,9 @@ export type UnitFormat = {
   /** "8.2" or "8,2"; no trailing zeros. */
   formatNumber: (value: number, maxFractionDigits: number) => string;
   getVolumeParts: (ml: number) => QuantityPart[];
-  getMassParts: (grams: number) => QuantityPart[];
   getWeightParts: (kg: number) => QuantityPart[];
+  /** "+644 g", "−1.2 kg" or "+1 lb 6.7 oz". */
+  getWeightChangeParts: (changeKg: number) => QuantityPart[];
   /** "120 ml", "4.1 oz" or "4.25 oz". */
   formatVolume: (ml: number) => string;
   /** "30 g" or "1.1 oz". */
@@ -63,6 +66,14 @@ export function createUnitFormat(units: Units, decimalSeparator: string): UnitFo
     return [createPart(pounds, 0, 'lb'), createPart(ounces, 1, 'oz')];
   }
 
+  function getWeightChangeParts(changeKg: number): QuantityPart[] {
+    const kg = Math.abs(changeKg);
+    const majorUnitKg = isMetric ? 1 : convertPoundsToKg(1);
+    const [firstPart, ...otherParts] =
+      kg < majorUnitKg ? getMassParts(kg * GRAMS_PER_KG) : getWeightParts(kg);
+    return [{...firstPart, value: `${changeKg < 0 ? '−' : '+'}${firstPart.value}`}, ...otherParts];
+  }
+
   function formatTemperature(celsius: number): string {
     const degrees = isMetric ? celsius : convertCelsiusToFahrenheit(celsius);
     const unit = i18n.t(isMetric ? 'diary.units.celsius' : 'diary.units.fahrenheit');
@@ -74,8 +85,8 @@ export function createUnitFormat(units: Units, decimalSeparator: string): UnitFo
     decimalSeparator,
     formatNumber,
     getVolumeParts,
-    getMassParts,
     getWeightParts,
+    getWeightChangeParts,
     formatVolume: ml => joinQuantityParts(getVolumeParts(ml)),
     formatMass: grams => joinQuantityParts(getMassParts(grams)),
     formatWeight: kg => joinQuantityParts(getWeightParts(kg)),

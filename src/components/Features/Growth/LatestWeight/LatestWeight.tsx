@@ -2,10 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {WeightPoint} from '../../../../domain/growth/weightHistory';
-import {convertPoundsToKg, GRAMS_PER_KG} from '../../../../domain/units/conversion';
 import {useNow} from '../../../../hooks/useNow';
 import {useUnitFormat} from '../../../../hooks/useUnitFormat';
-import type {QuantityPart} from '../../../../i18n/formatDuration';
 import {formatPercentile} from '../../../../i18n/formatPercentile';
 import {formatRelativeDay, formatShortDate} from '../../../../i18n/formatTime';
 import Metric from '../../../UI/Metric';
@@ -18,17 +16,7 @@ type Props = {latest: WeightPoint; previous: WeightPoint | undefined};
 export default function LatestWeight({latest, previous}: Props): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
-  const {units, getWeightParts, getMassParts} = useUnitFormat();
-
-  function getChangeParts(changeKg: number): QuantityPart[] {
-    const absoluteKg = Math.abs(changeKg);
-    const majorUnitKg = units === 'metric' ? 1 : convertPoundsToKg(1);
-    const [firstPart, ...otherParts] =
-      absoluteKg < majorUnitKg
-        ? getMassParts(absoluteKg * GRAMS_PER_KG)
-        : getWeightParts(absoluteKg);
-    return [{...firstPart, value: `${changeKg < 0 ? '−' : '+'}${firstPart.value}`}, ...otherParts];
-  }
+  const {getWeightParts, getWeightChangeParts} = useUnitFormat();
 
   return (
     <View style={styles.row}>
@@ -48,7 +36,7 @@ export default function LatestWeight({latest, previous}: Props): ReactElement {
         {previous && (
           <Metric
             label={t('growth.change', {day: formatShortDate(previous.entry.startAt, now)})}
-            parts={getChangeParts(latest.entry.kg - previous.entry.kg)}
+            parts={getWeightChangeParts(latest.entry.kg - previous.entry.kg)}
           />
         )}
       </View>
