@@ -12,6 +12,7 @@ import {selectEntriesByMonth} from '../../../../redux/selectors/diarySelectors';
 import FormScrollView from '../../../Layout/FormScrollView';
 import EmptyState from '../../../UI/EmptyState';
 import DaySummaryCard from '../DaySummaryCard';
+import FutureEntryNotice from '../FutureEntryNotice';
 import TimelineRow from '../TimelineRow';
 import UnreadableMonthNotice from '../UnreadableMonthNotice';
 import {styles} from './styles';
@@ -28,6 +29,7 @@ export default function DayTimeline(): ReactElement {
   const header = (
     <View style={styles.header}>
       <UnreadableMonthNotice />
+      <FutureEntryNotice />
       <DaySummaryCard day={day} now={now} />
     </View>
   );
