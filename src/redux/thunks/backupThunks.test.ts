@@ -126,3 +126,28 @@ test('backs up a milestone whose photo file is missing', async () => {
 
   await expect(store.dispatch(shareBackup())).resolves.toBe(true);
 });
+
+test('a backup omits entries of a removed baby, so it stays restorable', async () => {
+  const diaper = buildDiaperEntry();
+  const {store, services} = await setUpStore({
+    entries: [diaper, buildDiaperEntry({babyId: 'removed'})],
+  });
+
+  await store.dispatch(shareBackup());
+
+  services.filePicker.content = services.sharing.sharedFiles[0].content;
+  expect(await store.dispatch(pickBackup())).toMatchObject({entries: [diaper]});
+});
+
+test('a restore recovers the entries of an unreadable month', async () => {
+  const diaper = buildDiaperEntry();
+  const {store, services} = await setUpStore({entries: [diaper]});
+  await store.dispatch(shareBackup());
+  services.filePicker.content = services.sharing.sharedFiles[0].content;
+  services.storage.values.set('entries/2027-01', '[{');
+
+  await restorePickedFile(await launchStore(services));
+
+  const {diary} = (await launchStore(services)).getState();
+  expect(listEntries(diary.entriesByMonth, BABY_ID)).toEqual([diaper]);
+});

@@ -41,10 +41,13 @@ export async function writeBackup(
 ): Promise<Uint8Array> {
   const records = backupRecordsSchema.parse({...state, createdAt: now.toISOString()});
   const files = [createJsonFile(RECORDS_PATH, records)];
+  const babyIds = new Set(state.babies.map(baby => baby.id));
   const monthKeys = listMonthKeys(entriesByMonth);
   const fileCount = files.length + monthKeys.length + photos.size;
   for (const monthKey of monthKeys) {
-    files.push(createJsonFile(`${ENTRY_DIRECTORY}${monthKey}.json`, entriesByMonth[monthKey]));
+    // A month that was unreadable when a baby was removed keeps entries that a restore would reject.
+    const entries = entriesByMonth[monthKey].filter(entry => babyIds.has(entry.babyId));
+    files.push(createJsonFile(`${ENTRY_DIRECTORY}${monthKey}.json`, entries));
     await reportProgress?.(files.length / fileCount);
   }
   for (const [fileName, bytes] of photos) {
