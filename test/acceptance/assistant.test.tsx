@@ -161,6 +161,19 @@ describe('failure', () => {
     expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();
   });
 
+  test.each([
+    ['unavailable', 'Assistant unavailable'],
+    ['timeout', 'No answer in time'],
+  ] as const)('the server error %s keeps the question', async (errorCode, expectedMessage) => {
+    const {assistant} = await openAssistant();
+    assistant.errorCode = errorCode;
+
+    await askQuestion('Why so fussy?');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByText('Why so fussy?')).toBeOnTheScreen();
+  });
+
   test('a retry gets the reply without duplicating the question', async () => {
     const {assistant} = await openAssistant();
     assistant.errorCode = 'offline';
