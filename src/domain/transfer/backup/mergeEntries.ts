@@ -30,7 +30,10 @@ function listCandidates(localEntries: Entry[], backupEntries: Entry[]): Candidat
 
   const candidates: Candidate[] = [];
   for (const entry of backupEntries) {
-    const local = localById.get(entry.id) ?? localByContent.get(getBabyContentKey(entry))?.shift();
+    let local = localById.get(entry.id);
+    if (!local && localByContent.size > 0) {
+      local = localByContent.get(getBabyContentKey(entry))?.shift();
+    }
     if (!local) {
       candidates.push({entry, isUpdate: false});
     } else if (entry.updatedAt > local.updatedAt) {
