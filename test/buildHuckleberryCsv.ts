@@ -31,7 +31,7 @@ function listActivityCells(entry: Entry) {
             `${formatMinutes(entry.leftDurationSeconds! / 60)}L`,
           ];
     case 'diaper':
-      return ['Diaper', '', '', DIAPER_VALUES[entry.kind]];
+      return ['Diaper', '', '', entry.kind ? DIAPER_VALUES[entry.kind] : ''];
     case 'temperature':
       return ['Temp', `${entry.celsius}°C`, '', ''];
     case 'weight':

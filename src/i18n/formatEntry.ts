@@ -94,7 +94,7 @@ export function describeEntry(entry: EntryDraft, context: DescriptionContext): E
     case 'pumping':
       return describeMilk(entry, title, context);
     case 'diaper':
-      return {title, detail: i18n.t(`diary.diaperKinds.${entry.kind}`)};
+      return {title, detail: entry.kind ? i18n.t(`diary.diaperKinds.${entry.kind}`) : undefined};
     case 'solids':
       return {
         title,

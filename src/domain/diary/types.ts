@@ -37,7 +37,8 @@ export const entrySchema = z.discriminatedUnion('type', [
   }),
   baseEntrySchema.extend({
     type: z.literal('diaper'),
-    kind: z.enum(DIAPER_KINDS),
+    /** Null when an imported row named no kind. */
+    kind: z.enum(DIAPER_KINDS).nullable(),
   }),
   baseEntrySchema.extend({
     type: z.literal('solids'),

@@ -12,7 +12,7 @@ function getMainValue(entry: EntryDraft): string | number {
     case 'pumping':
       return roundDecimal(entry.amountMl ?? 0, FRACTION_DIGITS);
     case 'diaper':
-      return entry.kind;
+      return entry.kind ?? '';
     case 'solids':
       return CRC32.str(entry.food);
     case 'medicine':

@@ -40,7 +40,6 @@ export type SkipReason =
   | 'ambiguousDate'
   | 'unreadableValue'
   | 'unitMissing'
-  | 'diaperKindMissing'
   | 'weightMissing';
 
 /** The refusal of one CSV row. `value` is the offending cell. */

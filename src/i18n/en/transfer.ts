@@ -75,7 +75,6 @@ export default {
       ambiguousDate: 'Day and month could be swapped',
       unreadableValue: "A value we can't read",
       unitMissing: 'An amount with no unit',
-      diaperKindMissing: 'Diaper not marked wet, dirty or dry',
       weightMissing: 'Growth with no weight',
       startInFuture: 'Starts in the future',
       endInFuture: 'Ends in the future',

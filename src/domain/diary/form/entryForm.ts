@@ -10,7 +10,7 @@ export type EntryForm = Record<NumberFieldName, string> & {
   note: string;
   method: FeedEntry['method'];
   side: Side | null;
-  kind: DiaperKind;
+  kind: DiaperKind | null;
   /** The food or the medicine. */
   name: string;
   reaction: string;

@@ -11,7 +11,7 @@ import OptionTile from '../OptionTile';
 
 type Props = {
   /** Makes the tiles radio buttons. Without it, each tile is an action. */
-  selectedKind?: DiaperKind;
+  selectedKind?: DiaperKind | null;
   onPress: (kind: DiaperKind) => void;
 };
 
@@ -24,11 +24,12 @@ const KIND_ICONS: Record<DiaperKind, IconComponent[]> = {
 
 export default function DiaperKindTiles({selectedKind, onPress}: Props): ReactElement {
   const {t} = useTranslation();
+  const isChoice = selectedKind !== undefined;
   return (
-    <View role={selectedKind ? 'radiogroup' : 'group'} aria-label={t('diary.editor.kind')}>
+    <View role={isChoice ? 'radiogroup' : 'group'} aria-label={t('diary.editor.kind')}>
       <FieldRow minCellWidth={60}>
         {DIAPER_KINDS.map(kind => {
-          const isSelected = selectedKind && kind === selectedKind;
+          const isSelected = isChoice ? kind === selectedKind : undefined;
           const iconColor = isSelected ? colors.onAccent : entryColors.diaper;
           return (
             <OptionTile

@@ -51,8 +51,8 @@ function parsePumping(row: Row): EntryDetails {
 }
 
 function parseDiaper(row: Row): EntryDetails {
-  const status = row.getText('status') || rejectRow('diaperKindMissing');
-  return {type: 'diaper', kind: parseKeyword(status, DIAPER_KINDS)};
+  const status = row.getText('status');
+  return {type: 'diaper', kind: status ? parseKeyword(status, DIAPER_KINDS) : null};
 }
 
 function parseGrowth(row: Row): EntryDetails {

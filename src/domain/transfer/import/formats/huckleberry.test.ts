@@ -41,6 +41,7 @@ test.each([
 test.each([
   ['Meds,2017-03-14 09:00,,,0.5ml,Vitamin D,,', {name: 'Vitamin D', amount: '0.5ml'}],
   ['Feed,2017-03-14 09:00,2017-03-14 09:00,00:00,00:00R,Breast,,', {type: 'feed', endAt: null}],
+  ['Diaper,2017-03-14 09:00,,,,,,', {type: 'diaper', kind: null}],
   ['feed,2017-03-14 09:00,,,Breast,,,', {method: 'breast', side: null}],
   ['Feed,2017-03-14 09:00,,,120 ml,Bottle,,', {amountMl: 120}],
 ])('imports %s', async (line, expected) => {
@@ -71,7 +72,6 @@ test.each([
   ['sleepTooLong', 'Sleep,2017-03-14 09:00,2017-03-15 09:00,24:00,,,,'],
   ['endNotAfterStart', 'Sleep,2017-03-14 09:00,2017-03-14 06:00,,,,,'],
   ['startInFuture', 'Diaper,2030-03-14 09:00,,,,,Pee,'],
-  ['diaperKindMissing', 'Diaper,2017-03-14 09:00,,,,,,'],
   ['amountMlOutOfRange', 'Feed,2017-03-14 09:00,,,Formula,Bottle,120oz,'],
   ['unitMissing', 'Feed,2017-03-14 09:00,,,Formula,Bottle,4,'],
   ['unreadableValue', 'Feed,2017-03-14 09:00,,,8 minutes,Breast,,'],

@@ -74,11 +74,13 @@ function parseFeed(row: Row): Activity {
 
 /** The kind precedes the optional sizes: "Poo:large", "Both, pee:medium poo:small". */
 function parseDiaper(row: Row): Activity {
-  const text = row.getText(END_CONDITION) || rejectRow('diaperKindMissing');
+  const text = row.getText(END_CONDITION);
   const sizesIndex = text.search(/[,:]/);
   const hasSizes = sizesIndex !== -1;
   const keyword = normalizeKeyword(hasSizes ? text.slice(0, sizesIndex) : text);
-  const kind = DIAPER_KINDS_BY_KEYWORD.get(keyword) ?? rejectRow('unreadableValue', text);
+  const kind = text
+    ? (DIAPER_KINDS_BY_KEYWORD.get(keyword) ?? rejectRow('unreadableValue', text))
+    : null;
   const noteColumns = [DURATION, START_CONDITION, START_LOCATION];
   return {
     details: {type: 'diaper', kind},

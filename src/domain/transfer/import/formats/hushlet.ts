@@ -90,7 +90,10 @@ function parseDetails(type: string, getField: GetField): EntryDetails {
     case 'feed':
       return parseFeed(getField);
     case 'diaper':
-      return {type: 'diaper', kind: parseKeyword(getField('kind'), DIAPER_KINDS)};
+      return {
+        type: 'diaper',
+        kind: getField('kind') ? parseKeyword(getField('kind'), DIAPER_KINDS) : null,
+      };
     case 'solids':
       return {
         type: 'solids',
