@@ -17,5 +17,5 @@ export const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingLeft: 2,
   },
-  titles: {flexGrow: 1, flexShrink: 1},
+  titles: {flexGrow: 1, maxWidth: '100%'},
 });
