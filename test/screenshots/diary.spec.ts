@@ -90,6 +90,11 @@ test('unreadable month', async ({page}) => {
   await captureScreenshot(page, 'diary-day-unreadable');
 });
 
+test('future entry', async ({page}) => {
+  await openDiary(page, {entries: [...entries, buildFeedEntry({startAt: '2027-01-20T10:00'})]});
+  await captureScreenshot(page, 'diary-day-future-entry');
+});
+
 test('quick logging', async ({page}) => {
   await openDiary(page);
   await pressButton(page, 'Add an entry');
