@@ -1,4 +1,5 @@
 import {subDays} from 'date-fns/subDays';
+import {normalizeName} from '../text/normalizeName';
 import type {Instant} from '../time/types';
 import {findLatestEntry, listEntriesInRange} from './entryQueries';
 import type {EntriesByMonth, Entry, EntryType, MedicineEntry} from './types';
@@ -7,10 +8,6 @@ const SUGGESTION_COUNT = 4;
 const SUGGESTION_WINDOW_DAYS = 60;
 
 export type NamedEntryType = 'solids' | 'medicine';
-
-function normalizeName(name: string): string {
-  return name.trim().toLowerCase();
-}
 
 function getEntryName(entry: Entry): string | null {
   if (entry.type === 'solids') {

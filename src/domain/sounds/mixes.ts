@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {normalizeName} from '../text/normalizeName';
 import {isKnownSound} from './catalogue';
 import {hasLayer, MAX_LAYER_COUNT} from './mixing';
 import type {Layer, Mix} from './types';
@@ -14,7 +15,7 @@ export function createMixNameSchema(otherMixes: Mix[]): z.ZodString {
     .min(1, 'required' satisfies MixNameError)
     .max(MAX_MIX_NAME_LENGTH, 'tooLong' satisfies MixNameError)
     .refine(
-      name => otherMixes.every(mix => mix.name.toLowerCase() !== name.toLowerCase()),
+      name => otherMixes.every(mix => normalizeName(mix.name) !== normalizeName(name)),
       'duplicate' satisfies MixNameError,
     );
 }

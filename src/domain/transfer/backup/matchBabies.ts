@@ -1,6 +1,6 @@
 import {cross} from 'd3-array';
 import type {BabyProfile} from '../../babies/types';
-import {normalizeName} from '../normalizeName';
+import {normalizeName} from '../../text/normalizeName';
 
 /** Two profiles with different ids that may describe one baby, as after onboarding on a new phone. */
 export type BabyMatch = {

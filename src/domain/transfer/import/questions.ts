@@ -1,7 +1,7 @@
 import {group} from 'd3-array';
+import {normalizeName} from '../../text/normalizeName';
 import {createTimeParser, DATE_ORDERS, type DateOrder} from '../cells/times';
 import {RowError} from '../errors';
-import {normalizeName} from '../normalizeName';
 import type {ImportAnswers, ImportQuestion, ImportSource, ImportTable} from './types';
 
 /** Uses the evidence of `table`, or else of the other tables. Null when it is absent or conflicts. */
