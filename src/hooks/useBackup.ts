@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_BACKUP_MEGABYTES} from '../domain/transfer/backup/backupFormat';
 import {TransferError} from '../domain/transfer/errors';
-import {selectUnreadableMonthCount} from '../redux/selectors/transferSelectors';
+import {selectUnreadableMonths} from '../redux/selectors/diarySelectors';
 import {shareBackup} from '../redux/thunks/backupThunks';
 import {useSaveTask} from './useSaveTask';
 import {type ToastContent, useShowToast} from './useShowToast';
@@ -17,7 +17,7 @@ export function useBackup(): BackupTask {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const unreadableMonthCount = useAppSelector(selectUnreadableMonthCount);
+  const unreadableMonthCount = useAppSelector(selectUnreadableMonths).length;
   const {isSaving, runSave} = useSaveTask();
 
   const sharedToast: ToastContent =

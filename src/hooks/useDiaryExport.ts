@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {selectUnreadableMonthCount} from '../redux/selectors/transferSelectors';
+import {selectUnreadableMonths} from '../redux/selectors/diarySelectors';
 import {shareDiaryCsv} from '../redux/thunks/exportThunks';
 import {useSaveTask} from './useSaveTask';
 import {useShowToast} from './useShowToast';
@@ -15,7 +15,7 @@ export function useDiaryExport(): DiaryExport {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const unreadableMonthCount = useAppSelector(selectUnreadableMonthCount);
+  const unreadableMonthCount = useAppSelector(selectUnreadableMonths).length;
   const {isSaving, runSave} = useSaveTask();
 
   async function shareAndReport(): Promise<void> {
