@@ -1,3 +1,4 @@
+import type {ChatMessage} from '../src/domain/assistant/types';
 import type {BabyProfile} from '../src/domain/babies/types';
 import {computeChangedMonths} from '../src/domain/diary/entryChanges';
 import type {
@@ -7,6 +8,8 @@ import type {
   EntryType,
   SleepEntry,
 } from '../src/domain/diary/types';
+import type {MilestoneProgress} from '../src/domain/milestones/types';
+import type {Mix} from '../src/domain/sounds/types';
 
 export const BABY_ID = 'baby-1';
 
@@ -14,6 +17,7 @@ export const BABY_ID = 'baby-1';
 export const DEFAULT_NOW = '2027-01-14T14:20';
 
 let entryCount = 0;
+let messageCount = 0;
 
 /** Converts a local time such as `2027-01-09T22:00`, or a time with an offset, to a UTC instant. */
 export function toInstant(time: string): string {
@@ -82,4 +86,48 @@ export const buildCryEntry = createEntryBuilder('cry', {
 
 export function groupEntriesByMonth(entries: Entry[]): EntriesByMonth {
   return computeChangedMonths({}, {added: entries});
+}
+
+export const CONSENT_SETTINGS = {assistantConsentAt: '2027-01-10T09:00:00.000Z'};
+
+/** Accepts a local time for `createdAt`. */
+export function buildChatMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
+  messageCount += 1;
+  return {
+    id: `message-${messageCount}`,
+    babyId: BABY_ID,
+    role: 'user',
+    text: 'Is she sleeping enough?',
+    status: 'sent',
+    ...overrides,
+    createdAt: toInstant(overrides.createdAt ?? '2027-01-14T14:10'),
+  };
+}
+
+export function buildMix(overrides: Partial<Mix> = {}): Mix {
+  return {
+    id: 'mix-1',
+    name: 'Bedtime',
+    layers: [
+      {soundId: 'sea', volume: 0.8},
+      {soundId: 'pink-noise', volume: 0.2},
+    ],
+    createdAt: '2027-01-10T19:00:00.000Z',
+    updatedAt: '2027-01-10T19:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildMilestoneProgress(
+  overrides: Partial<MilestoneProgress> = {},
+): MilestoneProgress {
+  return {
+    babyId: BABY_ID,
+    milestoneId: 'smiles-back',
+    achievedOn: '2026-12-20',
+    photoUri: null,
+    note: null,
+    updatedAt: '2026-12-20T09:00:00.000Z',
+    ...overrides,
+  };
 }

@@ -1,13 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {buildChatMessage, CONSENT_SETTINGS} from '../chatFactories';
 import {
   buildBaby,
+  buildChatMessage,
   buildDiaperEntry,
   buildFeedEntry,
   buildSleepEntry,
   buildSolidsEntry,
   buildTemperatureEntry,
+  CONSENT_SETTINGS,
 } from '../factories';
 import {createPremiumServices} from '../fakes/createPremiumServices';
 import {pressControl, renderApp, type RenderOptions, restartApp} from '../renderApp';

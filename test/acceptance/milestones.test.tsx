@@ -1,6 +1,5 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
-import {buildMilestoneProgress} from '../buildMilestoneProgress';
-import {buildBaby} from '../factories';
+import {buildBaby, buildMilestoneProgress} from '../factories';
 import {createPremiumServices} from '../fakes/createPremiumServices';
 import {advanceTime, pressControl, renderApp, type RenderOptions, restartApp} from '../renderApp';
 

@@ -1,11 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {readStoredData} from '../../src/redux/persistence/readStoredData';
-import {buildMilestoneProgress} from '../buildMilestoneProgress';
-import {buildChatMessage, CONSENT_SETTINGS} from '../chatFactories';
-import {buildFeedEntry, buildWeightEntry} from '../factories';
+import {
+  buildChatMessage,
+  buildFeedEntry,
+  buildMilestoneProgress,
+  buildMix,
+  buildWeightEntry,
+  CONSENT_SETTINGS,
+} from '../factories';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {pressControl, renderApp, type RenderOptions} from '../renderApp';
-import {buildMix} from '../soundFactories';
 
 async function openDeleteConfirmation() {
   const services = createFakeServices();

@@ -1,9 +1,9 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import type {Mix} from '../../src/domain/sounds/types';
 import {readStoredData} from '../../src/redux/persistence/readStoredData';
+import {buildMix} from '../factories';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {pressControl, restartApp} from '../renderApp';
-import {buildMix} from '../soundFactories';
 import {playSounds} from './playSounds';
 
 const NAME_LABEL = "Name the mix that's playing";

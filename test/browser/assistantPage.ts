@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {SERVER_PORT_KEY} from '../../dev/serverPort';
-import {CONSENT_SETTINGS} from '../chatFactories';
+import {CONSENT_SETTINGS} from '../factories';
 import {djangoPort} from './djangoServer';
 import {openApp, type OpenOptions, sampleEntries} from './openApp';
 

@@ -2,7 +2,7 @@ import {test} from '@playwright/test';
 import {askQuestion, openAssistant} from '../browser/assistantPage';
 import {captureScreenshot} from '../browser/captureScreenshot';
 import {setControl} from '../browser/openApp';
-import {buildChatMessage} from '../chatFactories';
+import {buildChatMessage} from '../factories';
 
 const chat = [
   buildChatMessage(),

@@ -3,8 +3,7 @@ import {MILESTONES} from '../../src/domain/milestones/milestones';
 import {captureScreenshot} from '../browser/captureScreenshot';
 import {answerDatePicker, openApp, type OpenOptions} from '../browser/openApp';
 import {pickMilestonePhoto} from '../browser/pickMilestonePhoto';
-import {buildMilestoneProgress} from '../buildMilestoneProgress';
-import {buildBaby} from '../factories';
+import {buildBaby, buildMilestoneProgress} from '../factories';
 
 const allProgress = MILESTONES.map(({id}) => buildMilestoneProgress({milestoneId: id}));
 

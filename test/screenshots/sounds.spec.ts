@@ -1,7 +1,7 @@
 import {type Page, test} from '@playwright/test';
 import {captureScreenshot} from '../browser/captureScreenshot';
 import {openApp, type OpenOptions, setControl} from '../browser/openApp';
-import {buildMix} from '../soundFactories';
+import {buildMix} from '../factories';
 
 const mixes = [
   buildMix(),

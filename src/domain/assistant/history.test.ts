@@ -1,4 +1,4 @@
-import {buildChatMessage} from '../../../test/chatFactories';
+import {buildChatMessage} from '../../../test/factories';
 import {appendMessage, needsTimestamp} from './history';
 
 const fullHistory = Array.from({length: 60}, () => buildChatMessage());

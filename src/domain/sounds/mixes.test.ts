@@ -1,4 +1,4 @@
-import {buildMix} from '../../../test/soundFactories';
+import {buildMix} from '../../../test/factories';
 import {createMixNameSchema, getPlayableLayers} from './mixes';
 import {createLayer} from './mixing';
 

@@ -1,6 +1,5 @@
-import {buildMilestoneProgress} from '../../../test/buildMilestoneProgress';
 import {createTestStore} from '../../../test/createTestStore';
-import {buildBaby} from '../../../test/factories';
+import {buildBaby, buildMilestoneProgress} from '../../../test/factories';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {flushPromises} from '../../../test/flushPromises';
 import {babyRemoved} from '../actions';

@@ -1,6 +1,5 @@
-import {CONSENT_SETTINGS} from '../../../test/chatFactories';
 import {createTestStore} from '../../../test/createTestStore';
-import {BABY_ID, buildBaby} from '../../../test/factories';
+import {BABY_ID, buildBaby, CONSENT_SETTINGS} from '../../../test/factories';
 import {createPremiumServices} from '../../../test/fakes/createPremiumServices';
 import {flushPromises} from '../../../test/flushPromises';
 import {allDataDeleted} from '../actions';
