@@ -7,12 +7,16 @@ import {
   buildTemperatureEntry,
   buildWeightEntry,
 } from '../factories';
-import {pressControl, renderApp} from '../renderApp';
+import {pressControl, renderApp, restartApp} from '../renderApp';
+
+async function navigateToSummary() {
+  await pressControl('More', 'tab');
+  await pressControl("Doctor's summary");
+}
 
 async function openSummary(entries: Entry[]) {
   const {services} = await renderApp({entries});
-  await pressControl('More', 'tab');
-  await pressControl("Doctor's summary");
+  await navigateToSummary();
   return services;
 }
 
@@ -56,4 +60,14 @@ test('includes older entries in a longer period', async () => {
   await pressControl('14 days', 'radio');
 
   expect(screen.getByText('37.6 °C')).toBeOnTheScreen();
+});
+
+test('warns that an unreadable month is missing', async () => {
+  const {services} = await renderApp();
+  services.storage.values.set('entries/2027-01', '[{');
+  await restartApp(services);
+
+  await navigateToSummary();
+
+  expect(screen.getByText("We couldn't read January 2027")).toBeOnTheScreen();
 });

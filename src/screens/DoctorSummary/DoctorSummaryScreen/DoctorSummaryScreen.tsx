@@ -2,6 +2,7 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import diaryArt from '../../../assets/svg/illustration-empty-diary.svg';
+import UnreadableMonthNotice from '../../../components/Features/Diary/UnreadableMonthNotice';
 import SummarySections from '../../../components/Features/DoctorSummary/SummarySections';
 import NavigationBar from '../../../components/Layout/NavigationBar';
 import Screen from '../../../components/Layout/Screen';
@@ -58,6 +59,7 @@ export default function DoctorSummaryScreen(): ReactElement {
         value={dayCount}
         onChange={setDayCount}
       />
+      <UnreadableMonthNotice />
       {summary.isEmpty ? (
         <EmptyState
           illustration={diaryArt}
