@@ -137,8 +137,6 @@ export default {
     notePlaceholder: 'Add a note',
     amount: 'Amount',
     usualAmounts: 'Usual amounts',
-    decrease: 'Decrease {{label}}',
-    increase: 'Increase {{label}}',
     method: 'Method',
     side: 'Side',
     kind: 'Kind',

@@ -59,7 +59,7 @@ export default function Stepper({
       <IconButton
         {...BUTTON_PROPS[size]}
         icon={MinusIcon}
-        label={t('diary.editor.decrease', {label})}
+        label={t('common.decrease', {label})}
         onPress={() => stepValue(-1)}
       />
       <NumberInput
@@ -73,7 +73,7 @@ export default function Stepper({
       <IconButton
         {...BUTTON_PROPS[size]}
         icon={PlusIcon}
-        label={t('diary.editor.increase', {label})}
+        label={t('common.increase', {label})}
         onPress={() => stepValue(1)}
       />
     </>
