@@ -1,9 +1,15 @@
+import {sum} from 'd3-array';
 import {findRunningSleep} from '../../domain/diary/runningSleep';
 import type {EntriesByMonth, FeedTimer, MonthKey, SleepEntry} from '../../domain/diary/types';
 import type {RootState} from '../types';
 
 export function selectEntriesByMonth(state: RootState): EntriesByMonth {
   return state.diary.entriesByMonth;
+}
+
+/** Counts the entries of all babies. */
+export function selectEntryCount(state: RootState): number {
+  return sum(Object.values(selectEntriesByMonth(state)), entries => entries.length);
 }
 
 export function selectUnreadableMonths(state: RootState): MonthKey[] {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {sum} from 'd3-array';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
@@ -10,7 +9,7 @@ import {routes} from '../../../constants/routes';
 import {useAppSelector} from '../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../i18n/formatBaby';
 import {selectBabies} from '../../../redux/selectors/babySelectors';
-import {selectEntriesByMonth} from '../../../redux/selectors/diarySelectors';
+import {selectEntryCount} from '../../../redux/selectors/diarySelectors';
 import type {RootState} from '../../../redux/types';
 import Button from '../../UI/Button';
 import Card from '../../UI/Card';
@@ -24,7 +23,7 @@ const RECORD_TYPES = ['entries', 'milestones', 'mixes', 'messages'] as const;
 
 function selectRecordCounts(state: RootState): Record<(typeof RECORD_TYPES)[number], number> {
   return {
-    entries: sum(Object.values(selectEntriesByMonth(state)), entries => entries.length),
+    entries: selectEntryCount(state),
     milestones: state.milestones.filter(progress => progress.achievedOn !== null).length,
     mixes: state.mixes.length,
     messages: state.chat.length,
