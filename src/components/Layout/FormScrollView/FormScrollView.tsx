@@ -1,4 +1,11 @@
-import {type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import {
   Keyboard,
   type LayoutChangeEvent,
@@ -8,6 +15,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import {FormScrollContext} from '../../../context/FormScrollContext';
 import {styles} from './styles';
 
 type Props = {children: ReactNode; contentStyle?: StyleProp<ViewStyle>};
@@ -15,11 +23,27 @@ type Props = {children: ReactNode; contentStyle?: StyleProp<ViewStyle>};
 // Leaves room for the field's error message.
 const INPUT_MARGIN = 40;
 
-/** A scroll view inside a KeyboardAvoidingView. It keeps the focused input in view when it shrinks. */
+/** A scroll view inside a KeyboardAvoidingView. It keeps the focused input and new errors in view. */
 export default function FormScrollView({children, contentStyle}: Props): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
   const viewportHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
+
+  const scrollIntoView = useCallback((view: ComponentRef<typeof View> | null): void => {
+    if (!contentRef.current) {
+      return;
+    }
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const visibleTop = scrollOffsetRef.current;
+      if (top < visibleTop || top + height > visibleTop + viewportHeightRef.current) {
+        // Centred, so that the field above an error is visible too.
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, top + (height - viewportHeightRef.current) / 2),
+        });
+      }
+    });
+  }, []);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
@@ -53,9 +77,13 @@ export default function FormScrollView({children, contentStyle}: Props): ReactEl
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
+      scrollEventThrottle={16}
+      onScroll={event => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
       onLayout={handleLayout}>
       <View ref={contentRef} collapsable={false} style={[styles.grow, contentStyle]}>
-        {children}
+        <FormScrollContext value={scrollIntoView}>{children}</FormScrollContext>
       </View>
     </ScrollView>
   );
