@@ -51,7 +51,7 @@ export default {
   },
   failed: {
     title: "We couldn't record that",
-    body: "The microphone didn't give us 5 seconds of sound. Nothing was kept.",
+    body: "The microphone may be busy, or the phone's storage full. Nothing was kept.",
     firstTip: 'Finish any call or voice recording',
     secondTip: 'Disconnect headphones and try again',
   },
