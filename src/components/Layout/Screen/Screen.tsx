@@ -19,7 +19,7 @@ type Props = {
   hasTextInput?: boolean;
   /** Set it to false when the content has its own list. */
   isScrollable?: boolean;
-  /** Uses the full width instead of one centred column. */
+  /** Gives the header and content the full width instead of one centred column. */
   isWide?: boolean;
   /** Darkens the gradient. */
   isDimmed?: boolean;
@@ -48,11 +48,8 @@ export default function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const columnStyle = [
-    styles.column,
-    {paddingHorizontal: screenMargin},
-    !isWide && {maxWidth: sizes.maxColumnWidth + 2 * screenMargin},
-  ];
+  const narrowStyle = {maxWidth: sizes.maxColumnWidth + 2 * screenMargin};
+  const columnStyle = [styles.column, {paddingHorizontal: screenMargin}, !isWide && narrowStyle];
 
   return (
     <View style={styles.fill}>
@@ -73,7 +70,7 @@ export default function Screen({
           ) : (
             <View style={[columnStyle, styles.content, styles.fill, contentStyle]}>{children}</View>
           )}
-          {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+          {footer ? <View style={[columnStyle, narrowStyle, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </View>

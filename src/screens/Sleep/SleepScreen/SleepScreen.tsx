@@ -23,10 +23,9 @@ const MIN_DIAL_WIDTH = 304;
 export default function SleepScreen(): ReactElement {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
-  const {isTwoPane, screenMargin} = useLayout();
+  const {isTwoPane, isLandscapeTablet: isSideBySide, screenMargin} = useLayout();
   const snapshot = useDiarySnapshot();
   const status = getSleepStatus(snapshot);
-  const isSideBySide = isTwoPane && width > height;
   const hasDial = status.kind === 'awake' || status.kind === 'asleep';
   const dialWidth = Math.min(
     (isSideBySide ? width / 2 : width) - 2 * screenMargin,

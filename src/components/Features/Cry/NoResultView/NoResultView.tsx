@@ -23,6 +23,7 @@ import ListCard from '../../../UI/ListCard';
 import ListRow from '../../../UI/ListRow';
 import BabyChip from '../../Babies/BabyChip';
 import DisclaimerFooter from '../DisclaimerFooter';
+import {styles} from './styles';
 
 type Props = {status: 'noCry' | 'microphoneDenied' | 'failed'; onRecord: () => void};
 
@@ -41,7 +42,7 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
   const {permissions} = useServices();
   const {isPremium} = usePremiumGate();
   const {fontScale} = useWindowDimensions();
-  const {hasLargeText, isShortScreen} = useLayout();
+  const {hasLargeText, isLandscapeTablet, isShortScreen} = useLayout();
   const isDisclaimerPinned = !hasLargeText && !isShortScreen;
   const {art, firstIcon, secondIcon} = APPEARANCE[status];
   const title = t(`cry.${status}.title`);
@@ -66,7 +67,9 @@ export default function NoResultView({status, onRecord}: Props): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('cry.title')} trailing={<BabyChip />} />}
-      footer={footer}>
+      footer={footer}
+      isWide={isLandscapeTablet}
+      contentStyle={isLandscapeTablet && styles.landscapeContent}>
       <EmptyState
         illustration={art}
         title={title}

@@ -6,7 +6,7 @@ export const MAX_CIRCLES_SIZE = 350;
 export const styles = StyleSheet.create({
   container: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md},
   centered: {justifyContent: 'center', gap: spacing.xxl},
-  landscape: {flexGrow: 1, flexDirection: 'row', gap: spacing.xxxl},
+  landscape: {flexGrow: 1, flexDirection: 'row', gap: spacing.xxxl, paddingLeft: spacing.xxxl},
   details: {gap: spacing.md},
   tabletDetails: {gap: spacing.xxl},
   landscapeDetails: {flex: 2, justifyContent: 'center'},

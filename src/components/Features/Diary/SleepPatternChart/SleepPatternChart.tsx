@@ -55,14 +55,16 @@ export default function SleepPatternChart({days, now}: Props): ReactElement {
         <Text role="heading" variant="title3" style={styles.title}>
           {t('diary.week.pattern')}
         </Text>
-        {LEGEND.map(({name, color}) => (
-          <View key={name} aria-hidden style={styles.row}>
-            <View style={[styles.swatch, {backgroundColor: color}]} />
-            <Text variant="caption" color="textSecondary">
-              {t(`diary.week.${name}`)}
-            </Text>
-          </View>
-        ))}
+        <View aria-hidden style={styles.legend}>
+          {LEGEND.map(({name, color}) => (
+            <View key={name} style={styles.row}>
+              <View style={[styles.swatch, {backgroundColor: color}]} />
+              <Text variant="caption" color="textSecondary">
+                {t(`diary.week.${name}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       {days.map(renderDay)}
       <View style={styles.axis}>

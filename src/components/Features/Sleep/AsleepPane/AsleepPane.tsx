@@ -7,6 +7,7 @@ import asleepArt from '../../../../assets/svg/illustration-asleep.svg';
 import {routes} from '../../../../constants/routes';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import type {DiarySnapshot} from '../../../../domain/sleep/types';
+import {useLayout} from '../../../../hooks/useLayout';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Button from '../../../UI/Button';
 import ConcentricCircles from '../../../UI/ConcentricCircles';
@@ -22,6 +23,8 @@ export default function AsleepPane({snapshot, entry, dialWidth, onWake}: Props):
   const {t} = useTranslation();
   const navigation = useNavigation();
   const babyText = getBabyTextOptions(snapshot.baby);
+  const {isShortScreen} = useLayout();
+  const estimateCard = <SleepEstimateCard snapshot={snapshot} entry={entry} />;
   return (
     <>
       <View style={styles.dial}>
@@ -34,7 +37,7 @@ export default function AsleepPane({snapshot, entry, dialWidth, onWake}: Props):
           <SleepTimer startAt={entry.startAt} />
         </View>
       </View>
-      <SleepEstimateCard snapshot={snapshot} entry={entry} />
+      {!isShortScreen && estimateCard}
       <View>
         <Button label={t('sleep.asleep.wokeUp', babyText)} icon={SunIcon} onPress={onWake} />
         <Button
@@ -44,6 +47,7 @@ export default function AsleepPane({snapshot, entry, dialWidth, onWake}: Props):
           style={styles.secondaryAction}
         />
       </View>
+      {isShortScreen && estimateCard}
     </>
   );
 }
