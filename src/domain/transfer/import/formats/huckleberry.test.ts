@@ -4,6 +4,8 @@ import {previewFiles, previewLines, readFixture} from '../../../../../test/trans
 
 const sampleFile = readFixture('import/huckleberry/export.csv');
 
+afterEach(() => setTimeZone('UTC'));
+
 test('counts the entries of the sample by type', async () => {
   const {entryCounts} = await previewFiles([sampleFile]);
 
