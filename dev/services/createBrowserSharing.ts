@@ -19,6 +19,7 @@ async function downloadFile({fileName, mimeType, content}: SharedFile): Promise<
 /** A download stands in for the share sheet. */
 export function createBrowserSharing(): Sharing {
   return {
+    isDismissalReliable: true,
     shareFile: downloadFile,
     shareText: content => downloadFile({fileName: 'shared.txt', mimeType: 'text/plain', content}),
   };

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {useServices} from '../context/ServicesContext';
 import {MAX_BACKUP_MEGABYTES} from '../domain/transfer/backup/backupFormat';
 import {TransferError} from '../domain/transfer/errors';
 import {selectUnreadableMonths} from '../redux/selectors/diarySelectors';
-import {shareBackup} from '../redux/thunks/backupThunks';
+import {recordBackup, shareBackup} from '../redux/thunks/backupThunks';
 import {useSaveTask} from './useSaveTask';
 import {type ToastContent, useShowToast} from './useShowToast';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -16,6 +17,7 @@ export type BackupTask = {
 export function useBackup(): BackupTask {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {sharing} = useServices();
   const showToast = useShowToast();
   const unreadableMonthCount = useAppSelector(selectUnreadableMonths).length;
   const {isSaving, runSave} = useSaveTask();
@@ -25,10 +27,21 @@ export function useBackup(): BackupTask {
       ? {message: t('transfer.missingMonths', {count: unreadableMonthCount}), tone: 'danger'}
       : {message: t('transfer.backup.created'), tone: 'success'};
 
+  function confirmBackup(): void {
+    dispatch(recordBackup(new Date()));
+    showToast(sharedToast);
+  }
+
   async function shareAndReport(): Promise<void> {
     try {
       if (await dispatch(shareBackup())) {
         showToast(sharedToast);
+      } else if (!sharing.isDismissalReliable) {
+        showToast({
+          message: t('transfer.backup.savedQuestion'),
+          tone: 'info',
+          action: {label: t('transfer.backup.savedAnswer'), onPress: confirmBackup},
+        });
       }
     } catch (error) {
       if (!(error instanceof TransferError)) {

@@ -20,6 +20,7 @@ export function createFakeSharing(): FakeSharing {
     sharedFiles: [],
     sharedTexts: [],
     outcome: 'shared',
+    isDismissalReliable: true,
     shareFile: file => recordOffer(sharing.sharedFiles, file),
     shareText: text => recordOffer(sharing.sharedTexts, text),
   };

@@ -28,6 +28,8 @@ export default {
     none: 'None yet',
     save: 'Save a backup',
     created: 'Backup created',
+    savedQuestion: 'Did you save the backup?',
+    savedAnswer: 'Yes',
     tooLarge: 'The backup is over {{megabytes}} MB. Remove some milestone photos and try again.',
   },
   import: {

@@ -44,6 +44,15 @@ async function writeMilestonePhotos(photos: Photos, backup: Backup): Promise<Mil
   return milestones;
 }
 
+export function recordBackup(time: Date): AppThunk<void> {
+  return (dispatch, getState) => {
+    const months = Object.values(selectEntriesByMonth(getState()));
+    const entryCount = sum(months, entries => entries.length);
+    // A plain dispatch: the backup has succeeded even if this date cannot be written.
+    dispatch(settingsChanged({lastBackup: {createdAt: time.toISOString(), entryCount}}));
+  };
+}
+
 /** Offers a backup of all babies. Resolves to false when the user dismisses the share sheet. */
 export function shareBackup(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, {photos, sharing}) => {
@@ -60,9 +69,7 @@ export function shareBackup(): AppThunk<Promise<boolean>> {
       content,
     });
     if (isShared) {
-      const entryCount = sum(Object.values(entriesByMonth), entries => entries.length);
-      // A plain dispatch: the backup has succeeded even if this date cannot be written.
-      dispatch(settingsChanged({lastBackup: {createdAt: now.toISOString(), entryCount}}));
+      dispatch(recordBackup(now));
     }
     return isShared;
   };

@@ -20,6 +20,6 @@ export function shareDiaryCsv(): AppThunk<Promise<'shared' | 'dismissed' | 'empt
       mimeType: 'text/csv',
       content: await formatDiaryCsv(entries, selectUnits(state), createProgressReporter()),
     });
-    return isShared ? 'shared' : 'dismissed';
+    return isShared || !sharing.isDismissalReliable ? 'shared' : 'dismissed';
   };
 }

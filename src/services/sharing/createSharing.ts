@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import Share, {type ShareOptions} from 'react-native-share';
 import type {Files} from '../files/types';
 import type {Sharing} from './types';
@@ -10,6 +11,7 @@ async function openShareSheet(options: ShareOptions): Promise<boolean> {
 
 export function createSharing(files: Files): Sharing {
   return {
+    isDismissalReliable: Platform.OS === 'ios',
     async shareFile({fileName, mimeType, content}) {
       // The file stays until the next launch: Android can resolve before the recipient has read it.
       const path = await files.createTemporaryPath(fileName);

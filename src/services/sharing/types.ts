@@ -7,6 +7,8 @@ export type SharedFile = {
 
 /** Each method opens the system share sheet, and resolves to false when the user dismisses it. */
 export interface Sharing {
+  /** False on Android, where most recipients' completed shares also resolve to false. */
+  isDismissalReliable: boolean;
   shareFile(file: SharedFile): Promise<boolean>;
   shareText(text: string): Promise<boolean>;
 }
