@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import Papa from 'papaparse';
 import {readStoredData} from '../../src/redux/persistence/readStoredData';
+import {buildHuckleberryCsv} from '../buildHuckleberryCsv';
 import {readStoredEntries} from '../diaryScreen';
 import {
   buildBaby,
@@ -87,6 +88,14 @@ describe('import', () => {
 
     expect(screen.getByText('17 entries for Mila')).toBeOnTheScreen();
     expect(await readStoredEntries(services)).toEqual([]);
+  });
+
+  test("warns of entries from before the baby's birth", async () => {
+    const csv = buildHuckleberryCsv([buildFeedEntry({startAt: '2026-11-01T10:00'})]);
+
+    await chooseImportFile(await openTransferScreen(), csv);
+
+    expect(screen.getByText('Some entries are from before Mila was born')).toBeOnTheScreen();
   });
 
   test('lists each skipped row under its reason', async () => {

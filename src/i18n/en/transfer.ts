@@ -59,6 +59,10 @@ export default {
     source: 'From {{formats}}',
     previewTitle: '{{entries}} for {{name}}',
     nothingNew: {title: 'Nothing new to add', body: "{{capitalizedName}}'s diary stays as it is."},
+    beforeBirth: {
+      title: 'Some entries are from before {{name}} was born',
+      body: 'Check that this is the right file and the right baby.',
+    },
     skippedTitle_one: '1 row skipped',
     skippedTitle_other: '{{count, number}} rows skipped',
     rowNumber: 'Row {{rowNumber}}',

@@ -2,6 +2,7 @@ import {groups} from 'd3-array';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {EntryType} from '../../../../domain/diary/types';
+import {getDayStart} from '../../../../domain/time/calendarDate';
 import type {ImportPreview} from '../../../../domain/transfer/import/types';
 import {useActiveBaby} from '../../../../hooks/useActiveBaby';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
@@ -19,11 +20,13 @@ type Props = {preview: ImportPreview};
 
 export default function ImportSummary({preview}: Props): ReactElement {
   const {t} = useTranslation();
-  const {name, capitalizedName} = getBabyTextOptions(useActiveBaby());
+  const baby = useActiveBaby();
+  const {name, capitalizedName} = getBabyTextOptions(baby);
   const {entries, skippedRows, unrecognizedFileNames} = preview;
   const formats = preview.formats.map(format => t(`transfer.import.formats.${format}`)).join(', ');
   const overline = t('transfer.import.source', {formats});
   const entryCounts = Object.entries(preview.entryCounts) as [EntryType, number][];
+  const birthDayStartAt = getDayStart(baby.birthDate).toISOString();
 
   return (
     <>
@@ -43,6 +46,13 @@ export default function ImportSummary({preview}: Props): ReactElement {
             })}
             subtitle={formatEntryDateRange(entries)}
           />
+          {entries.some(entry => entry.startAt < birthDayStartAt) && (
+            <Notice
+              tone="warning"
+              title={t('transfer.import.beforeBirth.title', {name})}
+              body={t('transfer.import.beforeBirth.body')}
+            />
+          )}
           <ListCard>
             {entryCounts
               .filter(([, count]) => count > 0)
