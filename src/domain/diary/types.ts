@@ -12,6 +12,8 @@ const baseEntrySchema = z.object({
   updatedAt: instantSchema,
 });
 
+export const FEED_METHODS = ['breast', 'bottle'] as const;
+
 export const BREAST_SIDES = ['left', 'right'] as const;
 const breastSideSchema = z.enum(BREAST_SIDES);
 export type BreastSide = z.infer<typeof breastSideSchema>;
@@ -27,7 +29,7 @@ export const entrySchema = z.discriminatedUnion('type', [
   baseEntrySchema.extend({type: z.literal('sleep')}),
   baseEntrySchema.extend({
     type: z.literal('feed'),
-    method: z.enum(['breast', 'bottle']),
+    method: z.enum(FEED_METHODS),
     side: sideSchema.nullable(),
     amountMl: z.number().nullable(),
     leftDurationSeconds: z.number().nullable(),

@@ -1,5 +1,5 @@
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import type {DiaperKind, EntryDraft} from '../../../diary/types';
+import {FEED_METHODS, type DiaperKind, type EntryDraft} from '../../../diary/types';
 import {parseDurationSeconds} from '../../cells/durations';
 import {normalizeKeyword, parseKeyword} from '../../cells/keywords';
 import {BODY_WEIGHT, parseQuantity, TEMPERATURE, VOLUME} from '../../cells/quantities';
@@ -68,7 +68,7 @@ function parseBottleFeed(row: Row): Activity {
 function parseFeed(row: Row): Activity {
   // Some files name the method in Start Condition and leave Start Location empty.
   const methodText = row.getText(START_LOCATION) || row.getText(START_CONDITION);
-  const method = parseKeyword(methodText, ['breast', 'bottle']);
+  const method = parseKeyword(methodText, FEED_METHODS);
   return method === 'breast' ? parseBreastFeed(row) : parseBottleFeed(row);
 }
 

@@ -1,5 +1,12 @@
 import {CRY_REASONS} from '../../../cry/types';
-import {BREAST_SIDES, DIAPER_KINDS, type EntryDraft, type Side, SIDES} from '../../../diary/types';
+import {
+  BREAST_SIDES,
+  DIAPER_KINDS,
+  FEED_METHODS,
+  SIDES,
+  type EntryDraft,
+  type Side,
+} from '../../../diary/types';
 import {parseDurationSeconds} from '../../cells/durations';
 import {unescapeFormula} from '../../cells/formulaEscaping';
 import {normalizeKeyword, parseKeyword} from '../../cells/keywords';
@@ -48,7 +55,7 @@ function parseFeed(getField: GetField): EntryDetails {
   const lastSide = getField('lastside');
   return {
     type: 'feed',
-    method: parseKeyword(getField('method'), ['breast', 'bottle']),
+    method: parseKeyword(getField('method'), FEED_METHODS),
     side: parseSide(getField('side')),
     amountMl: parseOptionalQuantity(getField('amount'), VOLUME),
     leftDurationSeconds: parseDurationSeconds(getField('left')),

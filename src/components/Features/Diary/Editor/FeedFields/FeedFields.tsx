@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {EntryForm} from '../../../../../domain/diary/form/entryForm';
 import {formatFieldValue} from '../../../../../domain/diary/form/numberFields';
 import {findLastBottleAmountMl} from '../../../../../domain/diary/recentEntries';
+import {FEED_METHODS} from '../../../../../domain/diary/types';
 import {useDiaryQuery} from '../../../../../hooks/useDiaryQuery';
 import type {EntryEditorState} from '../../../../../hooks/useEntryEditor';
 import {useEntryField} from '../../../../../hooks/useEntryField';
@@ -13,8 +14,6 @@ import BottleFields from '../BottleFields';
 import BreastFields from '../BreastFields';
 
 type Props = {editor: EntryEditorState};
-
-const METHODS = ['breast', 'bottle'] as const;
 
 export default function FeedFields({editor}: Props): ReactElement {
   const {t} = useTranslation();
@@ -39,7 +38,7 @@ export default function FeedFields({editor}: Props): ReactElement {
     <>
       <SegmentedControl
         label={t('diary.editor.method')}
-        options={METHODS.map(value => ({value, label: t(`diary.methods.${value}`)}))}
+        options={FEED_METHODS.map(value => ({value, label: t(`diary.methods.${value}`)}))}
         value={method.value}
         onChange={editor.entry ? method.onChange : resetMethod}
       />
