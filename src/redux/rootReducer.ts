@@ -39,13 +39,13 @@ const sliceReducer = combineReducers({
 export type RootState = ReturnType<typeof sliceReducer>;
 
 /** The subscription belongs to the store account, and the tracking question is asked only once. */
-function getStateRetainedAfterDeletion({
-  entitlement,
-  plans,
-  settings = initialSettings,
-}: Partial<RootState>): Partial<RootState> {
-  const {trackingConsent, isInstallReported} = settings;
-  return {entitlement, plans, settings: {...initialSettings, trackingConsent, isInstallReported}};
+function getStateRetainedAfterDeletion(state: Partial<RootState>): Partial<RootState> {
+  const {trackingConsent, isInstallReported} = state.settings ?? initialSettings;
+  return {
+    entitlement: state.entitlement,
+    plans: state.plans,
+    settings: {...initialSettings, trackingConsent, isInstallReported},
+  };
 }
 
 export function rootReducer(
