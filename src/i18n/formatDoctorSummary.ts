@@ -1,14 +1,14 @@
 import {minutesInHour} from 'date-fns/constants';
 import type {BabyProfile} from '../domain/babies/types';
 import type {Totals} from '../domain/diary/summaries';
-import type {Entry} from '../domain/diary/types';
+import type {Entry, MonthKey} from '../domain/diary/types';
 import type {DoctorSummary} from '../domain/doctorSummary/doctorSummary';
 import type {WeightPoint} from '../domain/growth/weightHistory';
-import type {TimeFormat} from '../hooks/useTimeFormat';
 import {i18n} from '.';
 import {formatAge, getBabyTextOptions} from './formatBaby';
+import {formatMonth} from './formatDiaryDates';
 import {formatPercentile} from './formatPercentile';
-import {formatCalendarDate, formatShortDate} from './formatTime';
+import {formatCalendarDate, formatShortDate, type Time} from './formatTime';
 import type {UnitFormat} from './formatUnits';
 
 type SummaryRow = {label: string; value: string};
@@ -21,7 +21,7 @@ export type SummaryDocument = {
   method: string;
 };
 
-type Formats = UnitFormat & TimeFormat;
+type Formats = UnitFormat & {formatTime: (time: Time) => string};
 
 function listTotalRows({totals, averages}: DoctorSummary, formats: Formats): SummaryRow[] {
   const formatCount = (count: number): string => formats.formatNumber(count, 1);
@@ -68,6 +68,7 @@ export function buildSummaryDocument(
   baby: BabyProfile,
   formats: Formats,
   now: Date,
+  unreadableMonths: MonthKey[],
 ): SummaryDocument {
   const {days, temperatures, medicines, weights} = summary;
   const birthDate = formatCalendarDate(baby.birthDate);
@@ -88,6 +89,9 @@ export function buildSummaryDocument(
         first: formatCalendarDate(days[0].date),
         last: formatCalendarDate(days[days.length - 1].date),
       }),
+      ...unreadableMonths.map(monthKey =>
+        i18n.t('doctorSummary.missingMonth', {month: formatMonth(monthKey)}),
+      ),
     ],
     sections: [
       {title: i18n.t('doctorSummary.feedingAndSleep'), rows: listTotalRows(summary, formats)},

@@ -71,3 +71,15 @@ test('warns that an unreadable month is missing', async () => {
 
   expect(screen.getByText("We couldn't read January 2027")).toBeOnTheScreen();
 });
+
+test('names an unreadable month in the shared text', async () => {
+  const {services} = await renderApp({entries: [buildFeedEntry()]});
+  services.storage.values.set('entries/2026-12', '[{');
+  await restartApp(services);
+  await pressControl('More', 'tab');
+  await pressControl("Doctor's summary");
+
+  await pressControl('Share as text');
+
+  expect(services.sharing.sharedTexts[0]).toContain("Entries from December 2026 couldn't be read");
+});

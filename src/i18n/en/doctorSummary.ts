@@ -6,6 +6,7 @@ export default {
   born: 'Born {{birthDate}}',
   bornEarly: 'Born {{birthDate}}, due {{dueDate}}',
   dateRange: '{{first}} to {{last}}',
+  missingMonth: "Entries from {{month}} couldn't be read and are left out",
   notLogged: 'Not logged',
   perDay: '{{average}} a day',
   total: '{{total}} in all',

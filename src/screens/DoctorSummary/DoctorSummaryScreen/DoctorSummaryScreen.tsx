@@ -21,7 +21,10 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {useTimeFormat} from '../../../hooks/useTimeFormat';
 import {useUnitFormat} from '../../../hooks/useUnitFormat';
 import {buildSummaryDocument, formatSummaryText} from '../../../i18n/formatDoctorSummary';
-import {selectEntriesByMonth} from '../../../redux/selectors/diarySelectors';
+import {
+  selectEntriesByMonth,
+  selectUnreadableMonths,
+} from '../../../redux/selectors/diarySelectors';
 
 export default function DoctorSummaryScreen(): ReactElement {
   const {t} = useTranslation();
@@ -29,11 +32,12 @@ export default function DoctorSummaryScreen(): ReactElement {
   const showToast = useShowToast();
   const baby = useActiveBaby();
   const entriesByMonth = useAppSelector(selectEntriesByMonth);
+  const unreadableMonths = useAppSelector(selectUnreadableMonths);
   const now = useNow();
   const formats = {...useUnitFormat(), ...useTimeFormat()};
   const [dayCount, setDayCount] = useState(SUMMARY_DAY_COUNTS[0]);
   const summary = computeDoctorSummary(entriesByMonth, baby, dayCount, now);
-  const summaryDocument = buildSummaryDocument(summary, baby, formats, now);
+  const summaryDocument = buildSummaryDocument(summary, baby, formats, now, unreadableMonths);
   const periodOptions = SUMMARY_DAY_COUNTS.map(count => ({
     value: count,
     label: t('doctorSummary.dayCount', {count}),
