@@ -123,4 +123,20 @@ describe('premium', () => {
     expect(screen.getByRole('checkbox', {name: 'Forest, locked, Premium'})).toBeOnTheScreen();
     expect(player.getAudibleGains()).toEqual({womb: 0.4});
   });
+
+  test('a free sound does not restart a locked layer after the timer has ended', async () => {
+    const {player, billing, device} = await playSounds(['Womb'], {
+      services: createPremiumServices(),
+    });
+    await pressControl('Open mixer');
+    await pressControl('15 min', 'radio');
+    await pressControl('Close');
+    await act(async () => billing.setState('expired'));
+    jest.setSystemTime(Date.now() + 16 * 60_000);
+    await act(async () => device.emitAppStatus('active'));
+
+    await pressControl('Rain', 'checkbox');
+
+    expect(player.getAudibleGains()).toEqual({rain: 0.4});
+  });
 });

@@ -1,8 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {joinLayerTitles} from '../../domain/sounds/catalogue';
+import {hasPremiumLayer, joinLayerTitles} from '../../domain/sounds/catalogue';
 import {areLayersEqual, getPlayableLayers} from '../../domain/sounds/mixes';
 import type {Layer, Mix} from '../../domain/sounds/types';
 import type {RootState} from '../types';
+import {selectIsPremium} from './premiumSelectors';
 
 export function selectLayers(state: RootState): Layer[] {
   return state.playback.layers;
@@ -23,4 +24,12 @@ export const selectCurrentMix = createSelector([selectLayers, selectMixes], (lay
 
 export function selectPlaybackTitle(state: RootState): string {
   return selectCurrentMix(state)?.name ?? joinLayerTitles(selectLayers(state));
+}
+
+/** Expiry never stops playback, but a stopped mixer restarts without its locked layers. */
+export function selectResumableLayers(state: RootState): Layer[] {
+  const {status, layers} = state.playback;
+  return status === 'stopped' && !selectIsPremium(state)
+    ? layers.filter(layer => !hasPremiumLayer([layer]))
+    : layers;
 }

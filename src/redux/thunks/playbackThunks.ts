@@ -2,7 +2,7 @@ import {CALMING_SOUND_ID} from '../../domain/sounds/catalogue';
 import {createLayer, hasLayer, MAX_LAYER_COUNT} from '../../domain/sounds/mixing';
 import {isDeadlineReached} from '../../domain/sounds/sleepTimer';
 import type {Layer} from '../../domain/sounds/types';
-import {selectIsPlaying, selectLayers} from '../selectors/soundSelectors';
+import {selectIsPlaying, selectResumableLayers} from '../selectors/soundSelectors';
 import {
   playbackStarted,
   playbackSuspended,
@@ -19,7 +19,7 @@ export function playLayers(layers: Layer[]): AppThunk<void> {
 /** Adds a layer and plays the mix. Returns false, and changes nothing, when the mixer is full. */
 export function addSound(soundId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const layers = selectLayers(getState());
+    const layers = selectResumableLayers(getState());
     const nextLayers = hasLayer(layers, soundId) ? layers : [...layers, createLayer(soundId)];
     if (nextLayers.length > MAX_LAYER_COUNT) {
       return false;
