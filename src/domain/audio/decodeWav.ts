@@ -4,7 +4,7 @@ import type {AudioClip} from './types';
 
 const MIN_SAMPLE_RATE = 4000;
 const MAX_SAMPLE_RATE = 384000;
-const INT16_FULL_SCALE = 32768;
+export const INT16_FULL_SCALE = 32768;
 const IEEE_FLOAT_FORMAT = 3;
 
 /** wavefile declares these chunks as `object`. */

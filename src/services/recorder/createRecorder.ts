@@ -1,5 +1,6 @@
 import {AudioModule, type AudioStream} from 'expo-audio';
 import {Platform} from 'react-native';
+import {INT16_FULL_SCALE} from '../../domain/audio/decodeWav';
 import {computeRmsDb} from '../../domain/audio/levels';
 import type {Recorder, RecordingOptions} from './types';
 
@@ -7,7 +8,6 @@ import type {Recorder, RecordingOptions} from './types';
 const SESSION_RELEASE_DELAY_MS = 250;
 // An interruption stops the buffers without raising an event.
 const BUFFER_TIMEOUT_MS = 2000;
-const INT16_FULL_SCALE = 32768;
 
 /** On iOS the requested rate stays the hardware rate of later playback, so the analysis resamples instead. */
 function getRequestedSampleRate(): number {
