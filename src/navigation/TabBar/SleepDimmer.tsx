@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getSleepStatus} from '../../domain/sleep/sleepStatus';
-import {useDiarySnapshot} from '../../hooks/useDiarySnapshot';
+import {useDiarySnapshot} from '../../hooks/diary/useDiarySnapshot';
 import {styles} from './styles';
 
 /** Continues the Sleep tab's dimmed background behind the tab bar and the mini player. */

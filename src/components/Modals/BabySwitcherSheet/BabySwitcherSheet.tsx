@@ -3,7 +3,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {routes} from '../../../constants/routes';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';

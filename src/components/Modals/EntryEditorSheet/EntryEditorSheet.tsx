@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps, StackParamList} from '../../../constants/routes';
 import {findEntryById} from '../../../domain/diary/entryQueries';
 import {createDraft} from '../../../domain/diary/form/createDraft';
-import type {EditorTarget} from '../../../hooks/useEntryEditor';
+import type {EditorTarget} from '../../../hooks/diary/useEntryEditor';
 import {useHideToastOnMount} from '../../../hooks/useHideToastOnMount';
 import {useAppStore} from '../../../hooks/useStore';
 import {selectActiveBaby} from '../../../redux/selectors/babySelectors';

@@ -1,6 +1,6 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import type {ReactElement} from 'react';
-import {useMixerHeading} from '../../../hooks/useMixerHeading';
+import {useMixerHeading} from '../../../hooks/sounds/useMixerHeading';
 import MixerActions from '../../Features/Sounds/MixerActions';
 import MixerControls from '../../Features/Sounds/MixerControls';
 import BottomSheet from '../BottomSheet';

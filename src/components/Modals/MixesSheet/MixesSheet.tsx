@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import asleepArt from '../../../assets/svg/illustration-asleep.svg';
 import type {Mix} from '../../../domain/sounds/types';
-import {useMixNameForm} from '../../../hooks/useMixNameForm';
+import {useMixNameForm} from '../../../hooks/sounds/useMixNameForm';
 import {useSaveTask} from '../../../hooks/useSaveTask';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {selectCurrentMix, selectLayers, selectMixes} from '../../../redux/selectors/soundSelectors';

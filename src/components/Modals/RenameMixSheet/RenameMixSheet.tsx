@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {getPlayableLayers} from '../../../domain/sounds/mixes';
 import type {Mix} from '../../../domain/sounds/types';
-import {useMixNameForm} from '../../../hooks/useMixNameForm';
+import {useMixNameForm} from '../../../hooks/sounds/useMixNameForm';
 import {useSaveTask} from '../../../hooks/useSaveTask';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {renameMix} from '../../../redux/thunks/mixThunks';

@@ -11,7 +11,7 @@ import Text from '../../../components/UI/Text';
 import {routes} from '../../../constants/routes';
 import {ARTICLES, FEATURED_ARTICLE_ID, getArticle} from '../../../domain/articles/articles';
 import {type Article, ARTICLE_TOPICS, type ArticleTopic} from '../../../domain/articles/types';
-import {usePremiumGate} from '../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../hooks/premium/usePremiumGate';
 import {styles} from './styles';
 
 const FILTERS = ['all', ...ARTICLE_TOPICS] as const;

@@ -10,8 +10,8 @@ import Screen from '../../../components/Layout/Screen';
 import DiscardGuard from '../../../components/Modals/DiscardGuard';
 import EmptyState from '../../../components/UI/EmptyState';
 import {mentionsEmergency} from '../../../domain/assistant/emergency';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
-import {useReplyAnnouncement} from '../../../hooks/useReplyAnnouncement';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
+import {useReplyAnnouncement} from '../../../hooks/assistant/useReplyAnnouncement';
 import {useAppSelector} from '../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../i18n/formatBaby';
 import {

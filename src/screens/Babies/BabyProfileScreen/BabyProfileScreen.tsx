@@ -10,7 +10,7 @@ import Button from '../../../components/UI/Button';
 import ListCard from '../../../components/UI/ListCard';
 import ListRow from '../../../components/UI/ListRow';
 import type {ScreenProps} from '../../../constants/routes';
-import {useBabyDetailsForm} from '../../../hooks/useBabyDetailsForm';
+import {useBabyDetailsForm} from '../../../hooks/babies/useBabyDetailsForm';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useSaveTask} from '../../../hooks/useSaveTask';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';

@@ -13,7 +13,7 @@ import Columns from '../../../components/Layout/Columns';
 import Screen from '../../../components/Layout/Screen';
 import Notice from '../../../components/UI/Notice';
 import {isUnusuallyHighPitched} from '../../../domain/cry/analysis/isUnusuallyHighPitched';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../i18n/formatBaby';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import IdleView from '../../../components/Features/Cry/IdleView';
 import NoResultView from '../../../components/Features/Cry/NoResultView';
 import ProgressView from '../../../components/Features/Cry/ProgressView';
-import {useCryCheck} from '../../../hooks/useCryCheck';
+import {useCryCheck} from '../../../hooks/cry/useCryCheck';
 
 export default function CryScreen(): ReactElement {
   const {status, startCheck, cancelCheck} = useCryCheck();

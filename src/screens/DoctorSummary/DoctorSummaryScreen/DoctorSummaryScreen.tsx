@@ -14,7 +14,7 @@ import {
   computeDoctorSummary,
   SUMMARY_DAY_COUNTS,
 } from '../../../domain/doctorSummary/doctorSummary';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
 import {useNow} from '../../../hooks/useNow';
 import {useShowToast} from '../../../hooks/useShowToast';
 import {useAppSelector} from '../../../hooks/useStore';

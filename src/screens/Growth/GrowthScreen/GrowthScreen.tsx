@@ -15,7 +15,7 @@ import ListRow from '../../../components/UI/ListRow';
 import Text from '../../../components/UI/Text';
 import {routes} from '../../../constants/routes';
 import {toCalendarDate} from '../../../domain/time/calendarDate';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useUnitFormat} from '../../../hooks/useUnitFormat';
 import {getBabyTextOptions} from '../../../i18n/formatBaby';

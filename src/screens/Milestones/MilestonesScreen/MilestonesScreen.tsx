@@ -18,9 +18,9 @@ import {
   MILESTONES,
 } from '../../../domain/milestones/milestones';
 import type {Milestone} from '../../../domain/milestones/types';
-import {useActiveBaby} from '../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../hooks/babies/useActiveBaby';
 import {useNow} from '../../../hooks/useNow';
-import {usePremiumGate} from '../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../hooks/premium/usePremiumGate';
 import {useAppSelector} from '../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../i18n/formatBaby';
 import {

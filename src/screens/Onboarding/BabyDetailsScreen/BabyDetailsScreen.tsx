@@ -6,7 +6,7 @@ import StepIndicator from '../../../components/Features/Onboarding/StepIndicator
 import Screen from '../../../components/Layout/Screen';
 import Button from '../../../components/UI/Button';
 import Text from '../../../components/UI/Text';
-import {useBabyDetailsForm} from '../../../hooks/useBabyDetailsForm';
+import {useBabyDetailsForm} from '../../../hooks/babies/useBabyDetailsForm';
 import {useContinueOnboarding} from '../../../hooks/useContinueOnboarding';
 import {useSaveTask} from '../../../hooks/useSaveTask';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';

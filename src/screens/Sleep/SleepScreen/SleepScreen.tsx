@@ -10,7 +10,7 @@ import Screen from '../../../components/Layout/Screen';
 import ScreenHeader from '../../../components/Layout/ScreenHeader';
 import SplitView from '../../../components/Layout/SplitView';
 import {getSleepStatus} from '../../../domain/sleep/sleepStatus';
-import {useDiarySnapshot} from '../../../hooks/useDiarySnapshot';
+import {useDiarySnapshot} from '../../../hooks/diary/useDiarySnapshot';
 import {useLayout} from '../../../hooks/useLayout';
 import {styles} from './styles';
 

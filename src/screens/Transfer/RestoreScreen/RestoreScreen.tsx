@@ -13,7 +13,7 @@ import {type Backup, MAX_BACKUP_MEGABYTES} from '../../../domain/transfer/backup
 import {type BabyMatch, matchBabies} from '../../../domain/transfer/backup/matchBabies';
 import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useContinueOnboarding} from '../../../hooks/useContinueOnboarding';
-import {useFileTask} from '../../../hooks/useFileTask';
+import {useFileTask} from '../../../hooks/transfer/useFileTask';
 import {useSaveTask} from '../../../hooks/useSaveTask';
 import {useShowToast} from '../../../hooks/useShowToast';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';

@@ -9,7 +9,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {routes} from '../../../../constants/routes';
 import type {ArticleAction} from '../../../../domain/articles/types';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useOpenTab} from '../../../../hooks/useOpenTab';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Button from '../../../UI/Button';

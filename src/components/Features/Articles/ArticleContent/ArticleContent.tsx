@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {getArticleSources} from '../../../../domain/articles/articles';
 import type {Article} from '../../../../domain/articles/types';
 import type {GatedFeature} from '../../../../domain/premium/limits';
-import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../../hooks/premium/usePremiumGate';
 import Button from '../../../UI/Button';
 import MarkdownText from '../../../UI/MarkdownText';
 import Notice from '../../../UI/Notice';

@@ -3,7 +3,7 @@ import InfoIcon from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {routes} from '../../../../constants/routes';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import {selectHasSeveralBabies} from '../../../../redux/selectors/babySelectors';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import assistantArt from '../../../../assets/svg/illustration-assistant.svg';
 import {hasCorrectedAge} from '../../../../domain/babies/age';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useLayout} from '../../../../hooks/useLayout';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../hooks/useStore';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import logoArt from '../../../../assets/svg/logo-mark.svg';
 import {routes} from '../../../../constants/routes';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useNow} from '../../../../hooks/useNow';
 import {formatAge, getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Illustration from '../../../UI/Illustration';

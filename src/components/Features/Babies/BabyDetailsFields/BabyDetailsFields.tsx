@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {type BabyDetailsError, MAX_NAME_LENGTH} from '../../../../domain/babies/babyDetails';
 import type {BabyProfile} from '../../../../domain/babies/types';
-import type {BabyForm} from '../../../../hooks/useBabyDetailsForm';
+import type {BabyForm} from '../../../../hooks/babies/useBabyDetailsForm';
 import Card from '../../../UI/Card';
 import type {Option} from '../../../UI/ChipGroup/ChipGroup';
 import DateField from '../../../UI/DateField';

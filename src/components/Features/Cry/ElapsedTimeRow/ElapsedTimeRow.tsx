@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {routes} from '../../../../constants/routes';
 import {type Need, NEEDS} from '../../../../domain/cry/ranking/types';
-import {useElapsedTimes} from '../../../../hooks/useElapsedTimes';
+import {useElapsedTimes} from '../../../../hooks/cry/useElapsedTimes';
 import {useOpenTab} from '../../../../hooks/useOpenTab';
 import ElapsedTimeChip from '../ElapsedTimeChip';
 import {styles} from './styles';

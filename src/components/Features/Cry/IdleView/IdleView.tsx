@@ -1,10 +1,10 @@
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useLayout} from '../../../../hooks/useLayout';
-import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../../hooks/premium/usePremiumGate';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Screen from '../../../Layout/Screen';
 import ScreenHeader from '../../../Layout/ScreenHeader';

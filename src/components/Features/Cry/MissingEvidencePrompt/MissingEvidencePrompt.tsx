@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {routes} from '../../../../constants/routes';
 import type {CryCheckResult} from '../../../../domain/cry/cryCheck';
 import type {ElapsedTime} from '../../../../domain/cry/ranking/types';
-import {useElapsedTimes} from '../../../../hooks/useElapsedTimes';
+import {useElapsedTimes} from '../../../../hooks/cry/useElapsedTimes';
 import {useAppDispatch} from '../../../../hooks/useStore';
 import {refreshCryRanking} from '../../../../redux/thunks/cryThunks';
 import Chip from '../../../UI/Chip';

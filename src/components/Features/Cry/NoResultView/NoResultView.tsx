@@ -13,7 +13,7 @@ import noCryArt from '../../../../assets/svg/illustration-no-cry.svg';
 import {useServices} from '../../../../context/ServicesContext';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useLayout} from '../../../../hooks/useLayout';
-import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../../hooks/premium/usePremiumGate';
 import {colors} from '../../../../theme';
 import Screen from '../../../Layout/Screen';
 import ScreenHeader from '../../../Layout/ScreenHeader';

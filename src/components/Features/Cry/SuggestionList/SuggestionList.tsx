@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CryCheckResult} from '../../../../domain/cry/cryCheck';
 import {listSuggestions} from '../../../../domain/cry/suggestions';
-import {useSuggestionActions} from '../../../../hooks/useSuggestionActions';
+import {useSuggestionActions} from '../../../../hooks/cry/useSuggestionActions';
 import ListCard from '../../../UI/ListCard';
 import Text from '../../../UI/Text';
 import SuggestionRow from '../SuggestionRow';

@@ -8,7 +8,7 @@ import ShirtIcon from 'lucide-react-native/icons/shirt';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Suggestion} from '../../../../domain/cry/suggestions';
-import type {SuggestionAction} from '../../../../hooks/useSuggestionActions';
+import type {SuggestionAction} from '../../../../hooks/cry/useSuggestionActions';
 import {entryColors} from '../../../../theme';
 import Badge from '../../../UI/Badge';
 import Button from '../../../UI/Button';

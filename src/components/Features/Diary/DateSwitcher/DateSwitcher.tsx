@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePickDate} from '../../../../context/DatePickerContext';
 import {addCalendarDays, getDayStart, toCalendarDate} from '../../../../domain/time/calendarDate';
-import {useSelectedDate} from '../../../../hooks/useSelectedDate';
+import {useSelectedDate} from '../../../../hooks/diary/useSelectedDate';
 import {getDayHeading, getWeekHeading} from '../../../../i18n/formatDiaryDates';
 import IconButton from '../../../UI/IconButton';
 import Text from '../../../UI/Text';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useRunningTimers} from '../../../../hooks/useRunningTimers';
-import {useSelectedDate} from '../../../../hooks/useSelectedDate';
+import {useRunningTimers} from '../../../../hooks/diary/useRunningTimers';
+import {useSelectedDate} from '../../../../hooks/diary/useSelectedDate';
 import DateSwitcher from '../DateSwitcher';
 import DayTimeline from '../DayTimeline';
 import FeedTimerBanner from '../FeedTimerBanner';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {routes} from '../../../../constants/routes';
 import {findFutureEntry} from '../../../../domain/diary/findFutureEntry';
-import {useDiarySnapshot} from '../../../../hooks/useDiarySnapshot';
+import {useDiarySnapshot} from '../../../../hooks/diary/useDiarySnapshot';
 import InlineLink from '../../../UI/InlineLink';
 import Notice from '../../../UI/Notice';
 

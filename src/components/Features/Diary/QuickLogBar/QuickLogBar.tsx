@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {routes} from '../../../../constants/routes';
 import type {CalendarDate} from '../../../../domain/time/types';
-import {useQuickLog} from '../../../../hooks/useQuickLog';
+import {useQuickLog} from '../../../../hooks/diary/useQuickLog';
 import {entryColors, sizes} from '../../../../theme';
 import IconButton from '../../../UI/IconButton';
 import Text from '../../../UI/Text';

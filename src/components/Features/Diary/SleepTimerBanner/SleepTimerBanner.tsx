@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {isOverlongSleep} from '../../../../domain/diary/runningSleep';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import {useNow} from '../../../../hooks/useNow';
-import {useQuickLog} from '../../../../hooks/useQuickLog';
+import {useQuickLog} from '../../../../hooks/diary/useQuickLog';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getTimerParts, joinQuantityParts} from '../../../../i18n/formatDuration';
 import OverlongTimerBanner from '../OverlongTimerBanner';

@@ -5,7 +5,7 @@ import {
   TEMPERATURE_THRESHOLDS_CELSIUS,
 } from '../../../../domain/diary/temperatureAdvice';
 import type {Instant} from '../../../../domain/time/types';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useUnitFormat} from '../../../../hooks/useUnitFormat';
 import Notice from '../../../UI/Notice';
 import Text from '../../../UI/Text';

@@ -6,7 +6,7 @@ import {routes} from '../../../../constants/routes';
 import {isRunningSleep} from '../../../../domain/diary/runningSleep';
 import type {Interval} from '../../../../domain/diary/sleepIntervals';
 import type {Entry} from '../../../../domain/diary/types';
-import {useEntryDescription} from '../../../../hooks/useEntryDescription';
+import {useEntryDescription} from '../../../../hooks/diary/useEntryDescription';
 import {useRegionSettings} from '../../../../hooks/useRegionSettings';
 import {joinDetails} from '../../../../i18n/formatEntry';
 import {formatClockTime} from '../../../../i18n/formatTime';

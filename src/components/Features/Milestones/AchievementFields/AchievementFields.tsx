@@ -8,7 +8,7 @@ import {
   MAX_MILESTONE_NOTE_LENGTH,
 } from '../../../../domain/milestones/achievementForm';
 import type {Achievement} from '../../../../domain/milestones/types';
-import type {PhotoPicker} from '../../../../hooks/usePhotoPicker';
+import type {PhotoPicker} from '../../../../hooks/milestones/usePhotoPicker';
 import DateField from '../../../UI/DateField';
 import TextField from '../../../UI/TextField';
 import PhotoField from '../PhotoField';

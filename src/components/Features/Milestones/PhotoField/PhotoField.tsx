@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServices} from '../../../../context/ServicesContext';
-import type {PhotoPicker} from '../../../../hooks/usePhotoPicker';
+import type {PhotoPicker} from '../../../../hooks/milestones/usePhotoPicker';
 import {colors} from '../../../../theme';
 import Field from '../../../UI/Field';
 import IconButton from '../../../UI/IconButton';

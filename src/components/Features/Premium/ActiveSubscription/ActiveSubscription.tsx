@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../../context/ServicesContext';
 import {toCalendarDate} from '../../../../domain/time/calendarDate';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import type {BillingStatus} from '../../../../hooks/useBillingRequest';
+import type {BillingStatus} from '../../../../hooks/premium/useBillingRequest';
 import {useShowToast} from '../../../../hooks/useShowToast';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {formatCalendarDate} from '../../../../i18n/formatTime';

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {type Plan, PLAN_IDS, type PlanId} from '../../../../domain/premium/types';
-import type {BillingStatus} from '../../../../hooks/useBillingRequest';
+import type {BillingStatus} from '../../../../hooks/premium/useBillingRequest';
 import {formatPurchaseLabel, formatRenewalTerms} from '../../../../i18n/formatPlan';
 import Button from '../../../UI/Button';
 import Card from '../../../UI/Card';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import premiumArt from '../../../../assets/svg/illustration-asleep.svg';
 import {routes} from '../../../../constants/routes';
-import {usePlans} from '../../../../hooks/usePlans';
+import {usePlans} from '../../../../hooks/premium/usePlans';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {selectIsPremium} from '../../../../redux/selectors/premiumSelectors';
 import {colors} from '../../../../theme';

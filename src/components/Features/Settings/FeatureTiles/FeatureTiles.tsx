@@ -8,7 +8,7 @@ import articlesArt from '../../../../assets/svg/article-cover-sleep.svg';
 import assistantArt from '../../../../assets/svg/assistant-avatar.svg';
 import {routes} from '../../../../constants/routes';
 import {MILESTONES} from '../../../../domain/milestones/milestones';
-import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../../hooks/premium/usePremiumGate';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {useUnitFormat} from '../../../../hooks/useUnitFormat';
 import {selectChatMessages} from '../../../../redux/selectors/chatSelectors';

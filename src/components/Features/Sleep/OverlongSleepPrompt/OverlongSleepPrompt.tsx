@@ -6,7 +6,7 @@ import wakeTimeArt from '../../../../assets/svg/illustration-wake-time.svg';
 import {routes} from '../../../../constants/routes';
 import type {SleepEntry} from '../../../../domain/diary/types';
 import {MAX_SLEEP_HOURS} from '../../../../domain/diary/validateEntry';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import {colors} from '../../../../theme';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {SleepStatus} from '../../../../domain/sleep/sleepStatus';
 import type {DiarySnapshot} from '../../../../domain/sleep/types';
-import {useSleepToggle} from '../../../../hooks/useSleepToggle';
+import {useSleepToggle} from '../../../../hooks/sleep/useSleepToggle';
 import AsleepPane from '../AsleepPane';
 import AwakePane from '../AwakePane';
 import OverlongSleepPrompt from '../OverlongSleepPrompt';

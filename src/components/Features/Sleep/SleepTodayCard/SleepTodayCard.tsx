@@ -14,7 +14,7 @@ import {listSleepsToday} from '../../../../domain/sleep/listSleepsToday';
 import type {DiarySnapshot} from '../../../../domain/sleep/types';
 import {toCalendarDate} from '../../../../domain/time/calendarDate';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
-import {useWakeTimeLog} from '../../../../hooks/useWakeTimeLog';
+import {useWakeTimeLog} from '../../../../hooks/sleep/useWakeTimeLog';
 import {formatDuration, getDurationParts} from '../../../../i18n/formatDuration';
 import {colors, entryColors} from '../../../../theme';
 import ListCard from '../../../UI/ListCard';

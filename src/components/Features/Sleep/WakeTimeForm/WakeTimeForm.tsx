@@ -3,7 +3,7 @@ import SunIcon from 'lucide-react-native/icons/sun';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useWakeTimeLog} from '../../../../hooks/useWakeTimeLog';
+import {useWakeTimeLog} from '../../../../hooks/sleep/useWakeTimeLog';
 import Button from '../../../UI/Button';
 import ChipGroup from '../../../UI/ChipGroup';
 import {styles} from './styles';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import wakeTimeArt from '../../../../assets/svg/illustration-wake-time.svg';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useTimeFormat} from '../../../../hooks/useTimeFormat';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import Button from '../../../UI/Button';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {MAX_MIX_NAME_LENGTH, type MixNameError} from '../../../../domain/sounds/mixes';
-import type {MixNameForm} from '../../../../hooks/useMixNameForm';
+import type {MixNameForm} from '../../../../hooks/sounds/useMixNameForm';
 import TextField from '../../../UI/TextField';
 
 type Props = {label: string; control: MixNameForm['control']; onSubmit: () => void};

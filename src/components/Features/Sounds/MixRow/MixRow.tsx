@@ -9,7 +9,7 @@ import {View} from 'react-native';
 import {joinLayerTitles} from '../../../../domain/sounds/catalogue';
 import {getPlayableLayers} from '../../../../domain/sounds/mixes';
 import type {Mix} from '../../../../domain/sounds/types';
-import {usePlaybackToggle} from '../../../../hooks/usePlaybackToggle';
+import {usePlaybackToggle} from '../../../../hooks/sounds/usePlaybackToggle';
 import {colors} from '../../../../theme';
 import IconButton from '../../../UI/IconButton';
 import Text from '../../../UI/Text';

@@ -6,7 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {routes} from '../../../../constants/routes';
-import {usePlaybackToggle} from '../../../../hooks/usePlaybackToggle';
+import {usePlaybackToggle} from '../../../../hooks/sounds/usePlaybackToggle';
 import {useAppSelector} from '../../../../hooks/useStore';
 import {selectCurrentMix, selectLayers} from '../../../../redux/selectors/soundSelectors';
 import Button from '../../../UI/Button';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useMixerHeading} from '../../../../hooks/useMixerHeading';
+import {useMixerHeading} from '../../../../hooks/sounds/useMixerHeading';
 import FormScrollView from '../../../Layout/FormScrollView';
 import Card from '../../../UI/Card';
 import Text from '../../../UI/Text';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {hasLayer, MAX_LAYER_COUNT} from '../../../../domain/sounds/mixing';
 import type {Sound} from '../../../../domain/sounds/types';
-import {usePremiumGate} from '../../../../hooks/usePremiumGate';
+import {usePremiumGate} from '../../../../hooks/premium/usePremiumGate';
 import {useShowToast} from '../../../../hooks/useShowToast';
 import {useAppDispatch, useAppSelector} from '../../../../hooks/useStore';
 import {selectLayers} from '../../../../redux/selectors/soundSelectors';

@@ -2,7 +2,7 @@ import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {FileTask} from '../../../../hooks/useFileTask';
+import type {FileTask} from '../../../../hooks/transfer/useFileTask';
 import Screen from '../../../Layout/Screen';
 import Button from '../../../UI/Button';
 import IconCaption from '../../../UI/IconCaption';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import diaryArt from '../../../../assets/svg/illustration-empty-diary.svg';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import type {FileTaskProgress} from '../../../../hooks/useFileTask';
+import type {FileTaskProgress} from '../../../../hooks/transfer/useFileTask';
 import EmptyState from '../../../UI/EmptyState';
 import Text from '../../../UI/Text';
 import {styles} from './styles';

@@ -6,7 +6,7 @@ import diaryArt from '../../../../assets/svg/illustration-empty-diary.svg';
 import clockArt from '../../../../assets/svg/illustration-wake-time.svg';
 import {toCalendarDate} from '../../../../domain/time/calendarDate';
 import type {ImportAnswers, ImportQuestion} from '../../../../domain/transfer/import/types';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import {formatCalendarDate} from '../../../../i18n/formatTime';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {EntryType} from '../../../../domain/diary/types';
 import {getDayStart} from '../../../../domain/time/calendarDate';
 import type {ImportPreview} from '../../../../domain/transfer/import/types';
-import {useActiveBaby} from '../../../../hooks/useActiveBaby';
+import {useActiveBaby} from '../../../../hooks/babies/useActiveBaby';
 import {getBabyTextOptions} from '../../../../i18n/formatBaby';
 import {formatEntryCount, formatEntryDateRange} from '../../../../i18n/formatTransfer';
 import ListCard from '../../../UI/ListCard';

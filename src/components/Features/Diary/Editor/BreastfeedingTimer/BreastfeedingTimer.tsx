@@ -12,9 +12,9 @@ import {
 } from '../../../../../domain/diary/feedTimer';
 import type {EntryForm} from '../../../../../domain/diary/form/entryForm';
 import {BREAST_SIDES, type BreastSide, type FeedTimer} from '../../../../../domain/diary/types';
-import {useActiveBaby} from '../../../../../hooks/useActiveBaby';
-import {useDiaryQuery} from '../../../../../hooks/useDiaryQuery';
-import {useDiaryTask} from '../../../../../hooks/useDiaryTask';
+import {useActiveBaby} from '../../../../../hooks/babies/useActiveBaby';
+import {useDiaryQuery} from '../../../../../hooks/diary/useDiaryQuery';
+import {useDiaryTask} from '../../../../../hooks/diary/useDiaryTask';
 import {useNow} from '../../../../../hooks/useNow';
 import {useAppDispatch} from '../../../../../hooks/useStore';
 import {getTimerParts} from '../../../../../i18n/formatDuration';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CRY_REASONS} from '../../../../../domain/cry/types';
-import type {EntryEditorState} from '../../../../../hooks/useEntryEditor';
+import type {EntryEditorState} from '../../../../../hooks/diary/useEntryEditor';
 import {formatCryHeadline} from '../../../../../i18n/formatCry';
 import Illustration from '../../../../UI/Illustration';
 import Text from '../../../../UI/Text';

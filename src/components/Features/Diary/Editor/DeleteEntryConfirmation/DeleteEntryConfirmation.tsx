@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {EntryDraft} from '../../../../../domain/diary/types';
-import {useEntryDescription} from '../../../../../hooks/useEntryDescription';
+import {useEntryDescription} from '../../../../../hooks/diary/useEntryDescription';
 import {useNow} from '../../../../../hooks/useNow';
 import {useTimeFormat} from '../../../../../hooks/useTimeFormat';
 import ConfirmationSheet from '../../../../Modals/ConfirmationSheet';

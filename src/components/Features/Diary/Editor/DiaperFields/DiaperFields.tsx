@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import type {EntryEditorState} from '../../../../../hooks/useEntryEditor';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import type {EntryEditorState} from '../../../../../hooks/diary/useEntryEditor';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import DiaperKindTiles from '../../DiaperKindTiles';
 import StartTimeChips from '../StartTimeChips';
 import StartTimeField from '../StartTimeField';

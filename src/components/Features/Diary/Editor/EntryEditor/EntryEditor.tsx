@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {toFeedDraft} from '../../../../../domain/diary/feedTimer';
 import type {EntryType} from '../../../../../domain/diary/types';
-import {useDiaryOwnerName} from '../../../../../hooks/useDiaryOwnerName';
+import {useDiaryOwnerName} from '../../../../../hooks/diary/useDiaryOwnerName';
 import {
   type EditorTarget,
   type EntryEditorState,
   useEntryEditor,
-} from '../../../../../hooks/useEntryEditor';
+} from '../../../../../hooks/diary/useEntryEditor';
 import {colors, sizes} from '../../../../../theme';
 import BottomSheet from '../../../../Modals/BottomSheet';
 import Button from '../../../../UI/Button';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listSuggestedNames, type NamedEntryType} from '../../../../../domain/diary/recentEntries';
-import {useDiaryQuery} from '../../../../../hooks/useDiaryQuery';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useDiaryQuery} from '../../../../../hooks/diary/useDiaryQuery';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import {useNow} from '../../../../../hooks/useNow';
 import ChipGroup from '../../../../UI/ChipGroup';
 import ShortTextField from '../ShortTextField';

@@ -1,7 +1,7 @@
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import TextField from '../../../../UI/TextField';
 
 export default function NoteField(): ReactElement {

@@ -5,7 +5,7 @@ import {
   type NumberFieldName,
   stepFieldText,
 } from '../../../../../domain/diary/form/numberFields';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import {useUnitFormat} from '../../../../../hooks/useUnitFormat';
 import Stepper, {type StepperAppearance} from '../../../../UI/Stepper';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {isOverlongFeedTimer, MAX_FEED_TIMER_HOURS} from '../../../../../domain/diary/feedTimer';
 import {isOverlongSleep} from '../../../../../domain/diary/runningSleep';
 import {MAX_SLEEP_HOURS} from '../../../../../domain/diary/validateEntry';
-import type {EntryEditorState} from '../../../../../hooks/useEntryEditor';
+import type {EntryEditorState} from '../../../../../hooks/diary/useEntryEditor';
 import {useNow} from '../../../../../hooks/useNow';
 import InlineLink from '../../../../UI/InlineLink';
 import Notice from '../../../../UI/Notice';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import NumberField from '../NumberField';
 import SideChips from '../SideChips';
 import TimeRangeFields from '../TimeRangeFields';

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import TextField from '../../../../UI/TextField';
 
 type Props = {

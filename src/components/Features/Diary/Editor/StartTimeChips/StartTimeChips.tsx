@@ -1,7 +1,7 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {ReactElement} from 'react';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import BackdateChips from '../../BackdateChips';
 
 export default function StartTimeChips(): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {resolvePastClockTime} from '../../../../../domain/time/resolveClockTime';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import DateTimeField from '../../../../UI/DateTimeField';
 
 type Props = {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatFieldValue, parseFieldText} from '../../../../../domain/diary/form/numberFields';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import {useUnitFormat} from '../../../../../hooks/useUnitFormat';
 import TemperatureNotice from '../../TemperatureNotice';
 import NumberField from '../NumberField';

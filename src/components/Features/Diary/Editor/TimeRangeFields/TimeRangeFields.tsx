@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_SLEEP_MS} from '../../../../../domain/diary/validateEntry';
 import {resolveEndClockTime} from '../../../../../domain/time/resolveClockTime';
-import {useEntryField} from '../../../../../hooks/useEntryField';
+import {useEntryField} from '../../../../../hooks/diary/useEntryField';
 import FieldRow from '../../../../Layout/FieldRow';
 import DateTimeField from '../../../../UI/DateTimeField';
 import FieldError from '../../../../UI/FieldError';
