@@ -12,26 +12,28 @@ export type CryOptions = {
   seed?: number;
 };
 
+const TYPICAL_PITCH_HZ = 450;
 const LEADING_SILENCE_SECONDS = 0.1;
 const INFANT_FORMANTS: Formant[] = [
-  {frequencyHz: 1150, bandwidthHz: 400, gain: 1},
-  {frequencyHz: 1900, bandwidthHz: 500, gain: 0.5},
-  {frequencyHz: 3200, bandwidthHz: 500, gain: 0.5},
+  {frequencyHz: 1150, bandwidthHz: 200, gain: 1},
+  {frequencyHz: 1900, bandwidthHz: 250, gain: 0.5},
+  {frequencyHz: 3200, bandwidthHz: 250, gain: 0.5},
 ];
 
-/** A rise and fall with a slight tremor, whose median is `pitchHz`. */
+/** A quick rise, a trembling plateau at `pitchHz` and a quick fall. A smooth arch is a cat's call. */
 function createPitchContour(pitchHz: number, random: Random): (progress: number) => number {
-  const tremorCycleCount = drawUniform(random, 5, 8);
+  const tremorCycleCount = drawUniform(random, 2.5, 4);
   return progress => {
-    const arch = Math.sin(Math.PI * progress ** 0.8) - Math.SQRT1_2;
-    const tremor = Math.sin(2 * Math.PI * tremorCycleCount * progress);
-    return pitchHz * (1 + 0.2 * arch + 0.015 * tremor);
+    const edgeDrop = Math.exp(-progress / 0.06) + Math.exp((progress - 1) / 0.08);
+    const tremorAngle = 2 * Math.PI * tremorCycleCount * progress;
+    const tremor = Math.sin(tremorAngle) + Math.sin(1.73 * tremorAngle);
+    return pitchHz * (1 - 0.35 * edgeDrop + 0.03 * tremor);
   };
 }
 
 /** An infant-like cry at 16 kHz: equal bouts separated by equal, silent pauses. */
 export function synthesizeCry({
-  pitchHz = 450,
+  pitchHz = TYPICAL_PITCH_HZ,
   boutSeconds = 0.9,
   pauseSeconds = 0.35,
   amplitude = 0.5,
@@ -40,13 +42,18 @@ export function synthesizeCry({
 }: CryOptions = {}): Float32Array {
   const random = createRandom(seed);
   const samples = new Float32Array(Math.round(durationSeconds * SYNTHESIS_SAMPLE_RATE));
+  // A higher cry comes from a tenser, shorter vocal tract.
+  const formants = INFANT_FORMANTS.map(formant => ({
+    ...formant,
+    frequencyHz: formant.frequencyHz * Math.sqrt(pitchHz / TYPICAL_PITCH_HZ),
+  }));
   let start = LEADING_SILENCE_SECONDS * SYNTHESIS_SAMPLE_RATE;
   while (start < samples.length) {
     const bout = synthesizeVowel(
       {
         durationSeconds: boutSeconds,
         amplitude,
-        formants: INFANT_FORMANTS,
+        formants,
         getPitchHz: createPitchContour(pitchHz, random),
       },
       random,

@@ -3,8 +3,8 @@ import {drawUniform, type Random} from './createRandom';
 export const SYNTHESIS_SAMPLE_RATE = 16000;
 const FADE_SECONDS = 0.03;
 /** Random change of pitch from one glottal cycle to the next, as a fraction. */
-const JITTER = 0.015;
-const BREATH_NOISE_LEVEL = 0.04;
+const JITTER = 0.03;
+const BREATH_NOISE_LEVEL = 0.002;
 
 export type Formant = {frequencyHz: number; bandwidthHz: number; gain: number};
 

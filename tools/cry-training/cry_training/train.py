@@ -1,4 +1,4 @@
-"""Trains the cry detector and exports it to the app."""
+"""Trains one network for each step count, and exports them to the app as an ensemble."""
 
 import argparse
 import logging
@@ -13,7 +13,7 @@ from torch.optim.lr_scheduler import LambdaLR
 
 from cry_training.corpus import Corpus, load_corpus
 from cry_training.examples import Example, ExampleGenerator
-from cry_training.export import export_model
+from cry_training.export import export_ensemble
 from cry_training.muon import Muon
 from cry_training.network import TIME_STRIDE, CryDetector
 
@@ -85,14 +85,14 @@ def train_model(corpus: Corpus, step_count: int, seed: int) -> CryDetector:
         step_losses.append(loss.item())
         if step % LOG_INTERVAL == 0:
             logger.info("step %d: loss %.4f", step, np.mean(step_losses[-LOG_INTERVAL:]))
-    return model
+    return model.eval()
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("corpus_directory", type=Path)
-    parser.add_argument("--step-count", type=int, default=1500)
-    parser.add_argument("--seed", type=int, default=1)
+    parser.add_argument("--step-counts", type=int, nargs="+", default=[5200, 2200])
+    parser.add_argument("--seed", type=int, default=2, help="seed of the first network")
     parser.add_argument("--exclude-sources", nargs="+", default=[], metavar="SOURCE")
     arguments = parser.parse_args()
 
@@ -101,7 +101,12 @@ def main() -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     corpus = load_corpus(arguments.corpus_directory, arguments.exclude_sources)
-    export_model(train_model(corpus, arguments.step_count, arguments.seed))
+    export_ensemble(
+        [
+            train_model(corpus, step_count, seed)
+            for seed, step_count in enumerate(arguments.step_counts, start=arguments.seed)
+        ]
+    )
 
 
 if __name__ == "__main__":

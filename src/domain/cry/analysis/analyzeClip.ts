@@ -1,4 +1,5 @@
 import {computeMelSpectrogram} from '../../audio/computeMelSpectrogram';
+import {decimateByAveraging} from '../../audio/decimateByAveraging';
 import {decodeWav} from '../../audio/decodeWav';
 import {InvalidClipError} from '../../audio/InvalidClipError';
 import {computeRmsDb} from '../../audio/levels';
@@ -27,7 +28,8 @@ export function analyzeClip(wavBytes: Uint8Array): ClipAnalysis {
     );
   }
 
-  const clip = resampleClip(recording, ANALYSIS_SAMPLE_RATE);
+  const decimated = decimateByAveraging(recording, 2 * ANALYSIS_SAMPLE_RATE);
+  const clip = resampleClip(decimated, ANALYSIS_SAMPLE_RATE);
   const spectrogram = computeMelSpectrogram(clip, MEL_OPTIONS);
   const cryFrames = detectCryFrames(spectrogram);
   const cryRatio = cryFrames.filter(Boolean).length / cryFrames.length;

@@ -4,7 +4,7 @@ import type {AudioClip} from '../../audio/types';
 import {MEL_OPTIONS} from './constants';
 import type {Bout} from './findBouts';
 
-const MAX_PITCH_FRAME_COUNT = 24;
+const MAX_PITCH_FRAME_COUNT = 20;
 const PITCH_OPTIONS = {frameLength: MEL_OPTIONS.hopLength, minPitchHz: 200, maxPitchHz: 1500};
 
 /** Median pitch in Hz of frames spread evenly over the bouts; 0 when none has a clear pitch. */
