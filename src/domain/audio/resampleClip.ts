@@ -1,6 +1,6 @@
 import {sum} from 'd3-array';
 import type {AudioClip} from './types';
-import {BLOCK_SIZE, splitIntoBlocks} from './weightBlocks';
+import {BLOCK_SIZE, splitIntoBlocks, type WeightBlock} from './weightBlocks';
 
 /** Zero crossings of the sinc on each side of its centre. */
 const ZERO_CROSSING_COUNT = 6;
@@ -27,9 +27,7 @@ export function resampleClip(clip: AudioClip, sampleRate: number): AudioClip {
   const zeroSpacing = Math.max(step, 1);
   const radius = Math.ceil(ZERO_CROSSING_COUNT * zeroSpacing);
   const tapCount = Math.ceil((2 * radius) / BLOCK_SIZE) * BLOCK_SIZE;
-  const filters = Array.from({length: Number.isInteger(step) ? 1 : PHASE_COUNT + 1}, (_, phase) =>
-    splitIntoBlocks(createLowPassFilter(tapCount, radius - 1 + phase / PHASE_COUNT, zeroSpacing)),
-  );
+  const filtersByPhase: WeightBlock[][] = [];
   const padded = new Float32Array(clip.samples.length + tapCount);
   padded.set(clip.samples, radius - 1);
 
@@ -38,7 +36,11 @@ export function resampleClip(clip: AudioClip, sampleRate: number): AudioClip {
   for (let index = 0; index < sampleCount; index++) {
     const position = index * step;
     const start = Math.floor(position);
-    const blocks = filters[Math.round((position - start) * PHASE_COUNT)];
+    const phase = Math.round((position - start) * PHASE_COUNT);
+    filtersByPhase[phase] ??= splitIntoBlocks(
+      createLowPassFilter(tapCount, radius - 1 + phase / PHASE_COUNT, zeroSpacing),
+    );
+    const blocks = filtersByPhase[phase];
     let total = 0;
     for (let block = 0; block < blocks.length; block++) {
       const {w0, w1, w2, w3, w4, w5, w6, w7} = blocks[block];

@@ -45,22 +45,23 @@ function convolvePosition(
   const {timeAxis, bandAxis, weights, biases} = layer;
   const firstFrame = frame * timeAxis.stride - timeAxis.padding;
   const firstBand = band * bandAxis.stride - bandAxis.padding;
+  const {kernelSize: tapCount, dilation} = timeAxis;
+  // Taps and bands outside the input would read zero padding, and are skipped.
+  const startTap = Math.max(Math.ceil(-firstFrame / dilation), 0);
+  const endTap = Math.min(Math.ceil((frameCount - firstFrame) / dilation), tapCount);
   const startBand = Math.max(firstBand, 0);
   const endBand = Math.min(firstBand + bandAxis.kernelSize, bandCount);
 
   for (let block = 0; block < biases.length; block++) {
     let {w0: sum0, w1: sum1, w2: sum2, w3: sum3} = biases[block];
     let {w4: sum4, w5: sum5, w6: sum6, w7: sum7} = biases[block];
-    for (let tap = 0; tap < timeAxis.kernelSize; tap++) {
-      const inputFrame = firstFrame + tap * timeAxis.dilation;
-      if (inputFrame < 0 || inputFrame >= frameCount) {
-        continue;
-      }
+    for (let tap = startTap; tap < endTap; tap++) {
+      const framePosition = (firstFrame + tap * dilation) * bandCount;
       // The bands of one frame are adjacent in `values`, as their weights are in `weights`.
-      const kernelRow = block * timeAxis.kernelSize + tap;
+      const kernelRow = block * tapCount + tap;
       const weightOffset = (kernelRow * bandAxis.kernelSize - firstBand) * channelCount;
-      const end = positionStarts[inputFrame * bandCount + endBand];
-      for (let index = positionStarts[inputFrame * bandCount + startBand]; index < end; index++) {
+      const end = positionStarts[framePosition + endBand];
+      for (let index = positionStarts[framePosition + startBand]; index < end; index++) {
         const value = values[index];
         const {w0, w1, w2, w3, w4, w5, w6, w7} = weights[weightOffset + columns[index]];
         sum0 += value * w0;
