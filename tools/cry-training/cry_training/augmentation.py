@@ -26,7 +26,7 @@ OCTAVES = np.log2(FREQUENCIES_HZ / 1000)
 
 
 def convert_db_to_gain(level_db: float | FloatArray) -> FloatArray:
-    return np.float32(10 ** (level_db / 20))
+    return np.asarray(10 ** (level_db / 20), np.float32)
 
 
 def convert_db_to_power(level_db: float | FloatArray) -> FloatArray:
@@ -54,7 +54,8 @@ def create_equalizer(random: Generator) -> FloatArray:
 def create_room_response(random: Generator, measured_responses: list[Recording]) -> Spectrum:
     """Return a direct path plus a tail of decaying noise or of a shortened measured response."""
     if measured_responses and random.random() < 0.3:
-        tail = decimate_samples(random.choice(measured_responses).samples)[20:]
+        measured_response = measured_responses[random.integers(len(measured_responses))]
+        tail = decimate_samples(measured_response.samples)[20:]
     else:
         tail = random.standard_normal(SAMPLE_RATE)
     decay_seconds = random.uniform(0.15, 1.0)

@@ -5,7 +5,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy import fft
 
-FloatArray = NDArray[np.float32]
+FloatArray = NDArray[np.floating]
 
 CORPUS_SAMPLE_RATE = 16000
 SAMPLE_RATE = 8000

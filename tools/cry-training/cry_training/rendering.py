@@ -97,14 +97,14 @@ class SoundRenderer:
             available_length = len(recording.samples) // CORPUS_HOP_LENGTH - 1
             length = min(available_length, frame_count - position)
             if is_fragmented:
-                length = min(length, self.random.integers(FRAME_RATE, 3 * FRAME_RATE))
+                length = min(length, int(self.random.integers(FRAME_RATE, 3 * FRAME_RATE)))
             start = self.random.integers(available_length - length + 1)
             segment = recording.samples[start * CORPUS_HOP_LENGTH :][: length * CORPUS_HOP_LENGTH]
             gain = convert_db_to_gain(self.random.uniform(-4, 4)) / recording.rms
             frames[position : position + length] = segment.reshape(length, -1) * gain
             if recording.cry_mask is not None:
                 cry_mask[position : position + length] = recording.cry_mask[start : start + length]
-            position += length + self.random.integers(FRAME_RATE // 2)
+            position += length + int(self.random.integers(FRAME_RATE // 2))
             if not is_single_recording:
                 recording = self.draw_recording(category)
         return frames.ravel(), cry_mask
