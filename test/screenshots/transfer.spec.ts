@@ -1,5 +1,5 @@
 import {type Page, test} from '@playwright/test';
-import {captureScreenshot} from '../browser/captureScreenshot';
+import {captureScreenshot, saveScreenshot} from '../browser/captureScreenshot';
 import {openApp, sampleEntries} from '../browser/openApp';
 import {chooseFile, openTransferScreen} from '../browser/transferActions';
 import {buildHuckleberryCsv} from '../buildHuckleberryCsv';
@@ -77,7 +77,8 @@ test.describe('import', () => {
     await suspendAtFirstProgress(page);
     await chooseFile(page, huckleberryCsv);
     await page.getByRole('progressbar', {name: 'Reading the file'}).waitFor();
-    await captureScreenshot(page, 'transfer-3-progress');
+    // axe needs the zero-delay timeouts that are suspended here.
+    await saveScreenshot(page, 'transfer-3-progress');
   });
 
   test('unknown format', async ({page}) => {
