@@ -1,7 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {BabyProfile} from '../../domain/babies/types';
 import {computeChangedMonths, type EntryChange} from '../../domain/diary/entryChanges';
-import type {Entry} from '../../domain/diary/types';
 import {PERSISTED_SLICE_NAMES, type PersistedState} from '../../domain/storage/persistedState';
 import {rootReducer} from '../rootReducer';
 import {stateWriteFinished} from '../slices/appSlice';
