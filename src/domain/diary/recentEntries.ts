@@ -2,6 +2,7 @@ import {subDays} from 'date-fns/subDays';
 import {normalizeName} from '../text/normalizeName';
 import type {Instant} from '../time/types';
 import {findLatestEntry, listEntriesInRange} from './entryQueries';
+import {findLatestPastEntry} from './futureEntries';
 import type {EntriesByMonth, Entry, EntryType, MedicineEntry} from './types';
 
 const SUGGESTION_COUNT = 4;
@@ -21,8 +22,9 @@ export function findLastEventTime(
   entriesByMonth: EntriesByMonth,
   babyId: string,
   type: EntryType,
+  now: Date,
 ): Instant | null {
-  const entry = findLatestEntry(entriesByMonth, babyId, type);
+  const entry = findLatestPastEntry(entriesByMonth, babyId, type, now);
   return (type === 'sleep' ? entry?.endAt : entry?.startAt) ?? null;
 }
 

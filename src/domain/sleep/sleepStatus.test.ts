@@ -27,6 +27,20 @@ test.each([
   });
 });
 
+test('skips a sleep in the future', () => {
+  const futureNap = buildSleepEntry({startAt: '2027-01-15T09:00', endAt: '2027-01-15T10:00'});
+
+  const status = getSleepStatus(buildSnapshot({entries: [nap, futureNap]}));
+
+  expect(status).toEqual({kind: 'awake', wakeTime: new Date('2027-01-14T13:30')});
+});
+
+test('skips a wake time in the future', () => {
+  const status = getSleepStatus(buildSnapshot({entries: [nap], lastWakeAt: '2027-01-15T07:00'}));
+
+  expect(status).toEqual({kind: 'awake', wakeTime: new Date('2027-01-14T13:30')});
+});
+
 test('counts from the latest end of overlapping sleeps', () => {
   const innerNap = buildSleepEntry({startAt: '2027-01-14T12:30', endAt: '2027-01-14T13:00'});
 

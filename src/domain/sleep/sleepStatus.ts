@@ -1,7 +1,8 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {max} from 'date-fns/max';
 import {subDays} from 'date-fns/subDays';
-import {findLatestEntry, isEntryOfType, listEntriesInRange} from '../diary/entryQueries';
+import {isEntryOfType, listEntriesInRange} from '../diary/entryQueries';
+import {findLatestPastEntry, getFutureThreshold} from '../diary/futureEntries';
 import {findRunningSleep, isOverlongSleep} from '../diary/runningSleep';
 import type {SleepEntry} from '../diary/types';
 import {getSleepGuideline} from './guideline';
@@ -21,14 +22,16 @@ export function getSleepStatus({baby, entriesByMonth, now}: DiarySnapshot): Slee
     return {kind: isOverlongSleep(entry, now) ? 'needsEndTime' : 'asleep', entry};
   }
 
-  const latestSleep = findLatestEntry(entriesByMonth, baby.id, 'sleep');
+  const latestSleep = findLatestPastEntry(entriesByMonth, baby.id, 'sleep', now);
   // Sleeps can overlap, so the one that started last may not be the one that ended last.
   const recentSleeps = listEntriesInRange(entriesByMonth, baby.id, subDays(now, 1), now).filter(
     recentEntry => isEntryOfType(recentEntry, 'sleep'),
   );
+  const futureThreshold = getFutureThreshold(now).toISOString();
   const wakeInstants = [baby.lastWakeAt, latestSleep?.endAt ?? null]
     .concat(recentSleeps.map(sleep => sleep.endAt))
-    .filter(instant => instant !== null);
+    .filter(instant => instant !== null)
+    .filter(instant => instant < futureThreshold);
   if (wakeInstants.length === 0) {
     return {kind: 'unlogged'};
   }

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import type {CryCheckResult} from '../../domain/cry/cryCheck';
 import type {Suggestion} from '../../domain/cry/suggestions';
-import {findLatestEntry} from '../../domain/diary/entryQueries';
+import {findLatestPastEntry} from '../../domain/diary/futureEntries';
 import type {Entry} from '../../domain/diary/types';
 import {selectCareSnapshot} from '../../redux/selectors/crySelectors';
 import {selectIsPlaying} from '../../redux/selectors/soundSelectors';
 import {playCalmingSound} from '../../redux/thunks/playbackThunks';
 import {useElapsedTimes} from './useElapsedTimes';
 import {useQuickLog} from '../diary/useQuickLog';
+import {useNow} from '../useNow';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUnitFormat} from '../useUnitFormat';
 
@@ -26,6 +27,7 @@ export function useSuggestionActions({
 }: CryCheckResult): Partial<Record<Suggestion, SuggestionAction>> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const now = useNow();
   // A baby who is fed or changed after a cry has been awake since the check.
   const quickLog = useQuickLog(undefined, new Date(checkedAt));
   const {formatVolume} = useUnitFormat();
@@ -34,8 +36,8 @@ export function useSuggestionActions({
   const isFeeding = elapsedTimes.feed.status === 'running';
   const isAsleep = elapsedTimes.sleep.status === 'running';
   const isPlaying = useAppSelector(selectIsPlaying);
-  const lastFeed = findLatestEntry(entriesByMonth, babyId, 'feed');
-  const lastDiaper = findLatestEntry(entriesByMonth, babyId, 'diaper');
+  const lastFeed = findLatestPastEntry(entriesByMonth, babyId, 'feed', now);
+  const lastDiaper = findLatestPastEntry(entriesByMonth, babyId, 'diaper', now);
   const bottleAmountMl = lastFeed?.method === 'bottle' && !feedTimer ? lastFeed.amountMl : null;
 
   function isLoggedSinceCheck(entry: Entry | null): boolean {

@@ -34,8 +34,8 @@ const TYPES: EditableEntryType[] = [
   'pumping',
 ];
 
-function listTypeOptions(entriesByMonth: EntriesByMonth, babyId: string): TypeOption[] {
-  return TYPES.map(type => ({type, lastAt: findLastEventTime(entriesByMonth, babyId, type)}));
+function listTypeOptions(entriesByMonth: EntriesByMonth, babyId: string, now: Date): TypeOption[] {
+  return TYPES.map(type => ({type, lastAt: findLastEventTime(entriesByMonth, babyId, type, now)}));
 }
 
 export default function AddEntrySheet({route}: ScreenProps<'AddEntry'>): ReactElement {
@@ -46,7 +46,9 @@ export default function AddEntrySheet({route}: ScreenProps<'AddEntry'>): ReactEl
   const ownerName = useDiaryOwnerName();
   const replaceWithEditor = useReplaceWithEditor();
   const {runningSleep, feedTimer} = useRunningTimers();
-  const options = useDiaryQuery(listTypeOptions);
+  const options = useDiaryQuery((entriesByMonth, babyId) =>
+    listTypeOptions(entriesByMonth, babyId, now),
+  );
 
   function getCaption({type, lastAt}: TypeOption): string {
     if ((type === 'sleep' && runningSleep) || (type === 'feed' && feedTimer)) {

@@ -30,7 +30,7 @@ export default function QuickLogSheet({route}: ScreenProps<'QuickLog'>): ReactEl
   const {logBottle, logDiaper, startFeedTimer} = useQuickLog(useCloseScreen());
   const [minutesAgo, setMinutesAgo] = useState(0);
   const lastAt = useDiaryQuery((entriesByMonth, babyId) =>
-    findLastEventTime(entriesByMonth, babyId, type),
+    findLastEventTime(entriesByMonth, babyId, type, now),
   );
   const lastEvent =
     lastAt && t(`diary.quickLog.last.${type}`, {elapsed: formatTimeAgo(lastAt, now)});

@@ -63,8 +63,17 @@ test("marks yesterday's diaper as stale", () => {
   });
 });
 
-test('is never negative after the clock was set back', () => {
-  const entries = [buildDiaperEntry({startAt: '2027-01-14T15:00'})];
+test('skips an entry in the future', () => {
+  const entries = [
+    buildFeedEntry({startAt: '2027-01-14T13:20'}),
+    buildFeedEntry({startAt: '2027-01-15T09:00'}),
+  ];
+
+  expect(getElapsedTimes(buildSnapshot({entries})).feed).toEqual({status: 'recent', minutes: 60});
+});
+
+test('is never negative after a small clock correction', () => {
+  const entries = [buildDiaperEntry({startAt: '2027-01-14T14:23'})];
 
   expect(getElapsedTimes(buildSnapshot({entries})).diaper).toEqual({status: 'recent', minutes: 0});
 });

@@ -1,6 +1,6 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {findLatestEntry} from '../../diary/entryQueries';
 import {isOverlongFeedTimer} from '../../diary/feedTimer';
+import {findLatestPastEntry} from '../../diary/futureEntries';
 import {getSleepStatus} from '../../sleep/sleepStatus';
 import type {DiarySnapshot} from '../../sleep/types';
 import type {Instant} from '../../time/types';
@@ -23,11 +23,11 @@ function getTimeSinceStart(record: {startAt: Instant} | null, now: Date): Elapse
 }
 
 function getTimeSinceDiaper({baby, entriesByMonth, now}: DiarySnapshot): ElapsedTime {
-  return getTimeSinceStart(findLatestEntry(entriesByMonth, baby.id, 'diaper'), now);
+  return getTimeSinceStart(findLatestPastEntry(entriesByMonth, baby.id, 'diaper', now), now);
 }
 
 function getTimeSinceFeed({baby, entriesByMonth, feedTimer, now}: CareSnapshot): ElapsedTime {
-  const entry = findLatestEntry(entriesByMonth, baby.id, 'feed');
+  const entry = findLatestPastEntry(entriesByMonth, baby.id, 'feed', now);
   // A timer that was left running yields to a later entry.
   if (!feedTimer || (entry && entry.startAt > feedTimer.startAt)) {
     return getTimeSinceStart(entry, now);

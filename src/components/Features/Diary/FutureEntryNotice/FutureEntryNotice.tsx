@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {routes} from '../../../../constants/routes';
-import {findFutureEntry} from '../../../../domain/diary/findFutureEntry';
+import {findFutureEntry} from '../../../../domain/diary/futureEntries';
 import {useDiarySnapshot} from '../../../../hooks/diary/useDiarySnapshot';
 import InlineLink from '../../../UI/InlineLink';
 import Notice from '../../../UI/Notice';
