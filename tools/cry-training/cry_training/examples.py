@@ -11,6 +11,7 @@ from cry_training.augmentation import CLIP_FRAME_COUNT, convert_db_to_power
 from cry_training.corpus import Corpus, fill_pauses
 from cry_training.features import FRAME_RATE, FloatArray, compute_network_input
 from cry_training.rendering import Sound, SoundRenderer, draw_index
+from cry_training.sound_classes import Label
 from cry_training.sound_pool import SoundPool
 
 NOISE_COUNT = 200
@@ -23,6 +24,7 @@ POOL_WEIGHTS = (0.42, 0.42, 0.16)
 @dataclass(frozen=True)
 class Example:
     network_input: FloatArray
+    label: Label
     frame_labels: FloatArray
     pool: SoundPool
     pool_index: int
@@ -51,9 +53,11 @@ class ExampleGenerator:
         for _ in range(draw_index(self.random, (0.55, 0.35, 0.1))):
             background, _ = self.backgrounds.draw_sound(self.random)
             power = power + background.power * convert_db_to_power(self.random.uniform(-15, 1))
-        labels = ndimage.maximum_filter1d(fill_pauses(sound.cry_mask), 2 * BREATH_FRAMES + 1)
+        frame_labels = ndimage.maximum_filter1d(fill_pauses(sound.cry_mask), 2 * BREATH_FRAMES + 1)
         network_input = compute_network_input(self.apply_microphone(power))
-        return Example(network_input, labels.astype(np.float32), pool, pool_index)
+        return Example(
+            network_input, sound.label, frame_labels.astype(np.float32), pool, pool_index
+        )
 
     def prioritize_hard_negatives(self, examples: list[Example], losses: list[float]) -> None:
         # A cry with a high loss usually has wrong frame labels, so cries keep equal priorities.
@@ -64,7 +68,9 @@ class ExampleGenerator:
     def insert_silence(self, sound: Sound) -> Sound:
         is_kept = np.arange(CLIP_FRAME_COUNT) > self.random.uniform(0.5, 3) * FRAME_RATE
         is_kept = np.roll(is_kept, self.random.integers(CLIP_FRAME_COUNT))
-        return Sound(sound.power * is_kept[:, None], sound.cry_mask & is_kept)
+        if sound.label is Label.CRY and not sound.cry_mask[is_kept].any():
+            return sound
+        return Sound(sound.label, sound.power * is_kept[:, None], sound.cry_mask & is_kept)
 
     def apply_microphone(self, power: FloatArray) -> FloatArray:
         is_noisy = self.random.random() < 0.2

@@ -6,11 +6,18 @@ import json
 import soundfile
 import torch
 from torch import Tensor
-from torch.nn.utils import fuse_conv_bn_eval
 
 from cry_training.corpus import REPOSITORY_DIRECTORY
 from cry_training.features import compute_mel_power, compute_network_input, decimate_samples
-from cry_training.network import MIN_ACTIVATION, CryDetector, Layer
+from cry_training.network import (
+    MAXIMUM_SCALE,
+    MIN_ACTIVATION,
+    CryDetector,
+    Layer,
+    fuse_model,
+    run_ensemble,
+)
+from cry_training.sound_classes import Label
 
 MODEL_PATH = REPOSITORY_DIRECTORY / "src/assets/models/cryDetector.json"
 FIXTURE_DIRECTORY = REPOSITORY_DIRECTORY / "test/fixtures/cry"
@@ -26,18 +33,10 @@ def compute_scale(weights: Tensor) -> float:
     return weights.abs().max().item() / torch.iinfo(torch.int16).max
 
 
-@torch.no_grad()
-def fuse_layer(layer: Layer) -> None:
-    """Reduce `layer`, in place, to one convolution with the 16-bit weights that the app uses."""
-    convolution = fuse_conv_bn_eval(layer.convolution, layer.normalization)
-    if layer.is_residual:
-        # Adding the input equals adding an identity matrix to the kernel's centre tap.
-        convolution.weight[:, :, 0, 1] += torch.eye(convolution.out_channels)
-    scale = compute_scale(convolution.weight)
-    convolution.weight.div_(scale).round_().mul_(scale)
-    layer.convolution = convolution
-    layer.normalization = torch.nn.Identity()
-    layer.is_residual = False
+def quantize_weights(weights: Tensor) -> None:
+    """Round `weights`, in place, to the 16-bit values that the app uses."""
+    scale = compute_scale(weights)
+    weights.div_(scale).round_().mul_(scale)
 
 
 def encode_weights(weights: Tensor) -> dict[str, object]:
@@ -69,25 +68,40 @@ def serialize_layer(layer: Layer) -> dict[str, object]:
     }
 
 
+def serialize_outputs(weights: Tensor, biases: Tensor) -> list[dict[str, object]]:
+    return [
+        {"weights": serialize_tensor(output_weights), "bias": bias}
+        for output_weights, bias in zip(weights, serialize_tensor(biases), strict=True)
+    ]
+
+
 def serialize_network(model: CryDetector) -> dict[str, object]:
+    mean_weights, maximum_weights = model.label_output.weight.chunk(2, dim=1)
+    label_weights = torch.cat([mean_weights, MAXIMUM_SCALE * maximum_weights], dim=1)
     return {
         "layers": [serialize_layer(layer) for layer in model.layers],
-        "outputWeights": serialize_tensor(model.output.weight),
-        "outputBias": serialize_tensor(model.output.bias)[0],
+        "labelOutputs": serialize_outputs(label_weights, model.label_output.bias),
+        "frameOutput": serialize_outputs(model.frame_output.weight, model.frame_output.bias)[0],
     }
 
 
 @torch.no_grad()
 def export_ensemble(models: list[CryDetector]) -> None:
-    for model in models:
+    fused_models = [fuse_model(model) for model in models]
+    for model in fused_models:
         for layer in model.layers:
-            fuse_layer(layer)
-    serialized_model = {"networks": [serialize_network(model) for model in models]}
+            quantize_weights(layer.convolution.weight)
+    serialized_model = {
+        "labels": [label.name.lower() for label in Label],
+        "networks": [serialize_network(model) for model in fused_models],
+    }
     MODEL_PATH.write_text(json.dumps(serialized_model, separators=(",", ":")) + "\n")
 
     samples, _ = soundfile.read(FIXTURE_DIRECTORY / "infant-cry.wav", dtype="float32")
     power = compute_mel_power(decimate_samples(samples))
-    inputs = torch.from_numpy(compute_network_input(power))[None]
-    logits = torch.cat([model(inputs) for model in models]).mean(dim=0)
-    logits_path = FIXTURE_DIRECTORY / "infant-cry-logits.json"
-    logits_path.write_text(json.dumps(serialize_tensor(logits)) + "\n")
+    logits = run_ensemble(fused_models, torch.from_numpy(compute_network_input(power))[None])
+    serialized_logits = {
+        "labelLogits": serialize_tensor(logits.label_logits),
+        "frameLogits": serialize_tensor(logits.frame_logits),
+    }
+    (FIXTURE_DIRECTORY / "infant-cry-logits.json").write_text(json.dumps(serialized_logits) + "\n")

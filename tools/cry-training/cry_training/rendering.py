@@ -18,22 +18,16 @@ from cry_training.features import (
     FloatArray,
     compute_mel_power,
 )
-from cry_training.sound_classes import SoundClass
-from cry_training.synthesis import synthesize_meow, synthesize_siren, synthesize_tone
+from cry_training.sound_classes import TELEVISION_MUSIC, Label, SoundClass
 
 CORPUS_HOP_LENGTH = CORPUS_SAMPLE_RATE // FRAME_RATE
 ROOM_COUNT = 300
-SYNTHETIC_RECORDING_COUNT = 200
-SYNTHESIZERS = {
-    "synthetic_siren": synthesize_siren,
-    "synthetic_tone": synthesize_tone,
-    "synthetic_meow": synthesize_meow,
-}
 TEMPO_RANGE = (0.8, 1.2)
 
 
 @dataclass(frozen=True)
 class Sound:
+    label: Label
     power: FloatArray
     cry_mask: NDArray[np.bool_]
 
@@ -52,10 +46,7 @@ def compute_sampling_weights(recordings: list[Recording]) -> FloatArray:
 class SoundRenderer:
     def __init__(self, corpus: Corpus, random: Generator) -> None:
         self.random = random
-        self.corpus = corpus | {
-            category: [Recording(synthesize(random)) for _ in range(SYNTHETIC_RECORDING_COUNT)]
-            for category, synthesize in SYNTHESIZERS.items()
-        }
+        self.corpus = corpus
         self.sampling_weights = {
             category: compute_sampling_weights(recordings)
             for category, recordings in self.corpus.items()
@@ -66,21 +57,32 @@ class SoundRenderer:
         ]
 
     def render_sound(self, sound_classes: list[SoundClass]) -> Sound:
-        # Excluding a source can remove a whole category.
-        weights = [item.weight * (item.category in self.corpus) for item in sound_classes]
-        sound_class = sound_classes[draw_index(self.random, weights)]
-        speed = np.exp(self.random.uniform(*np.log(sound_class.speed_range)))
-        frame_count = fft.next_fast_len(int(speed * CLIP_FRAME_COUNT))
-        excerpt, cry_mask = self.draw_excerpt(sound_class.category, frame_count)
-        samples = self.apply_acoustics(excerpt)
+        sound_class = self.draw_sound_class(sound_classes)
+        samples, cry_mask = self.draw_clip(sound_class)
+        if sound_class.label is Label.TELEVISION:
+            samples = self.simulate_television(samples)
+        else:
+            samples = self.apply_acoustics(samples)
 
         # A shorter hop slows the spectrogram down, which makes tempo independent of pitch.
-        mask_hop_length = CLIP_LENGTH / frame_count
+        mask_hop_length = CLIP_LENGTH / len(cry_mask)
         hop_length = round(mask_hop_length * self.random.uniform(*TEMPO_RANGE))
         frame_starts = np.arange(CLIP_FRAME_COUNT) * hop_length
         power = compute_mel_power(np.resize(samples, frame_starts[-1] + FRAME_LENGTH), hop_length)
         mask_indices = (frame_starts % CLIP_LENGTH / mask_hop_length).astype(int)
-        return Sound(augmentation.normalize_power(power), cry_mask[mask_indices])
+        return Sound(sound_class.label, augmentation.normalize_power(power), cry_mask[mask_indices])
+
+    def draw_sound_class(self, sound_classes: list[SoundClass]) -> SoundClass:
+        # Excluding a source can remove a whole category.
+        weights = [item.weight * (item.category in self.corpus) for item in sound_classes]
+        return sound_classes[draw_index(self.random, weights)]
+
+    def draw_clip(self, sound_class: SoundClass) -> tuple[FloatArray, NDArray[np.bool_]]:
+        """Resample an excerpt of random length to one clip, by truncating its spectrum."""
+        speed = np.exp(self.random.uniform(*np.log(sound_class.speed_range)))
+        frame_count = fft.next_fast_len(int(speed * CLIP_FRAME_COUNT))
+        excerpt, cry_mask = self.draw_excerpt(sound_class.category, frame_count)
+        return fft.irfft(fft.rfft(excerpt)[: CLIP_LENGTH // 2 + 1]), cry_mask
 
     def draw_excerpt(self, category: str, frame_count: int) -> tuple[FloatArray, NDArray[np.bool_]]:
         """Fill `frame_count` frames with segments of the category's recordings.
@@ -112,12 +114,18 @@ class SoundRenderer:
     def draw_recording(self, category: str) -> Recording:
         return self.corpus[category][draw_index(self.random, self.sampling_weights[category])]
 
-    def apply_acoustics(self, excerpt: FloatArray) -> FloatArray:
-        """Resample `excerpt` to one clip, by truncating its spectrum, and degrade it."""
-        spectrum = fft.rfft(excerpt)[: CLIP_LENGTH // 2 + 1]
+    def apply_room(self, samples: FloatArray) -> FloatArray:
+        return fft.irfft(fft.rfft(samples) * self.rooms[self.random.integers(ROOM_COUNT)])
+
+    def simulate_television(self, voice: FloatArray) -> FloatArray:
+        music, _ = self.draw_clip(self.draw_sound_class(TELEVISION_MUSIC))
+        music_gain = convert_db_to_gain(self.random.uniform(-14, 4)) * voice.std() / music.std()
+        programme = augmentation.compress_dynamics(self.random, voice + music * music_gain)
+        return self.apply_room(programme)
+
+    def apply_acoustics(self, samples: FloatArray) -> FloatArray:
         if self.random.random() < 0.4:
-            spectrum *= self.rooms[self.random.integers(ROOM_COUNT)]
-        samples = fft.irfft(spectrum)
+            samples = self.apply_room(samples)
         if self.random.random() < 0.2:
             samples = augmentation.compress_dynamics(self.random, samples)
         if self.random.random() < 0.2:

@@ -6,8 +6,8 @@ from numpy.random import Generator
 from cry_training.rendering import Sound, SoundRenderer, draw_index
 from cry_training.sound_classes import SoundClass
 
-POOL_SIZE = 600
-MIN_POOL_SIZE = 100
+POOL_SIZE = 4000
+MIN_POOL_SIZE = 1000
 RENDER_PROBABILITY = 0.18
 INITIAL_PRIORITY = 0.15
 MIN_PRIORITY = 0.05
@@ -36,7 +36,8 @@ class SoundPool:
             index = draw_index(random, self.priorities)
         sound = self.sounds[index]
         offset = random.integers(len(sound.power))
-        return Sound(np.roll(sound.power, offset, axis=0), np.roll(sound.cry_mask, offset)), index
+        power = np.roll(sound.power, offset, axis=0)
+        return Sound(sound.label, power, np.roll(sound.cry_mask, offset)), index
 
     def update_priority(self, index: int, loss: float) -> None:
         self.priorities[index] = (self.priorities[index] + min(loss, MAX_LOSS) + MIN_PRIORITY) / 2

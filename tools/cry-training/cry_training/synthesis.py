@@ -1,4 +1,4 @@
-"""Synthesizes the cry-like negatives that the corpus lacks: sirens, tones and cat calls."""
+"""Synthesizes sounds that are rare in the corpus: sirens, tones, cat calls and very high cries."""
 
 import numpy as np
 from numpy.random import Generator
@@ -8,6 +8,8 @@ from cry_training.features import CORPUS_SAMPLE_RATE, FloatArray
 
 SIREN_SECONDS = 7
 MAX_HARMONIC_HZ = 5000
+TYPICAL_CRY_PITCH_HZ = 450
+INFANT_FORMANT_RANGES_HZ = ((950, 1400), (1700, 2600), (3000, 3700))
 
 
 def interpolate_contour(values: FloatArray | list[float], sample_count: int) -> FloatArray:
@@ -23,6 +25,19 @@ def synthesize_harmonics(pitch_hz: FloatArray) -> tuple[FloatArray, FloatArray]:
     cycles = np.cumsum(pitch_hz, dtype=np.float64) / CORPUS_SAMPLE_RATE
     sinusoids = np.sin(2 * np.pi * numbers * (cycles % 1).astype(np.float32))
     return sinusoids * (numbers * pitch_hz < CORPUS_SAMPLE_RATE / 2), numbers
+
+
+def draw_formant_gains(
+    random: Generator, frequencies_hz: FloatArray, formant_hz: float | FloatArray
+) -> FloatArray:
+    """Return the gains at `frequencies_hz` of a resonance with a random bandwidth and height."""
+    distances = (frequencies_hz - formant_hz) / random.uniform(100, 300)
+    return random.uniform(0.4, 1) / (1 + distances**2)
+
+
+def add_breath_noise(random: Generator, samples: FloatArray) -> FloatArray:
+    noise = random.standard_normal(len(samples), dtype=np.float32)
+    return samples + noise * samples.std() * random.uniform(0.01, 0.1)
 
 
 def synthesize_siren(random: Generator) -> FloatArray:
@@ -69,9 +84,26 @@ def synthesize_meow(random: Generator) -> FloatArray:
         random.uniform(2000, 2900) * draw_contour([1.15, 1.1, 1, 0.8, 0.6], 0.08),
         random.uniform(3400, 4400) * opening**0.2,
     ):
-        distances = (numbers * pitch_hz - formant_hz) / random.uniform(100, 300)
-        gains += random.uniform(0.4, 1) / (1 + distances**2)
+        gains += draw_formant_gains(random, numbers * pitch_hz, formant_hz)
     gains *= numbers ** (2 * opening - random.uniform(2, 3.2))
-    samples = (sinusoids * gains).sum(axis=0)
-    samples += random.normal(0, samples.std() * random.uniform(0.01, 0.1), sample_count)
+    samples = add_breath_noise(random, (sinusoids * gains).sum(axis=0))
     return samples * draw_contour([0, 0.6, 1, 1, 0.8, 0.4, 0], 0.25)
+
+
+def synthesize_cry(random: Generator) -> FloatArray:
+    """Return one bout: a quick rise, an irregularly trembling plateau and a quick fall."""
+    duration_seconds = random.uniform(0.5, 1.5)
+    sample_count = int(duration_seconds * CORPUS_SAMPLE_RATE)
+    progress = np.linspace(0, 1, sample_count, dtype=np.float32)
+    edges = np.exp(-np.minimum(progress, 1 - progress) / random.uniform(0.04, 0.1))
+    tremor = random.normal(0, random.uniform(0.02, 0.045), int(14 * duration_seconds))
+    contour = 1 - random.uniform(0.2, 0.4) * edges + interpolate_contour(tremor, sample_count)
+    pitch_factor = 0.72 * 3 ** random.random()
+    pitch_hz = TYPICAL_CRY_PITCH_HZ * pitch_factor * contour
+    sinusoids, numbers = synthesize_harmonics(pitch_hz)
+    gains = np.full_like(sinusoids, random.uniform(0, 0.1))
+    for formant_range_hz in INFANT_FORMANT_RANGES_HZ:
+        formant_hz = random.uniform(*formant_range_hz) * pitch_factor**0.5
+        gains += draw_formant_gains(random, numbers * pitch_hz, formant_hz)
+    samples = (sinusoids * gains * numbers ** -random.random()).sum(axis=0)
+    return add_breath_noise(random, samples) * (1 - edges)

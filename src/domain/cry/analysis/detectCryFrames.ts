@@ -1,61 +1,44 @@
-import {range, sum, zip} from 'd3-array';
+import {range, sum} from 'd3-array';
+import {mean} from 'simple-statistics';
 import type {Spectrogram} from '../../audio/types';
-import {applyLayer, type FeatureMap} from './applyLayer';
-import {loadNetworks, type Network} from './loadNetworks';
+import {computeLogits, TIME_STRIDE} from './computeLogits';
+import {LABELS} from './loadNetworks';
 
-/** Detail more than 40 dB below the clip's mean power is ignored. */
-const POWER_FLOOR = 1e-4;
-/** Spectrogram frames per network output. */
-const TIME_STRIDE = 4;
-/** Outputs on each side that are averaged, because single outputs flicker. */
+// These three were chosen on the validation split: see docs/cry-detection.md.
+const MIN_CRY_PROBABILITY = 0.25;
+/** Factors on the odds of the labels that must most rarely count as a cry. */
+const LABEL_WEIGHTS: Partial<Record<string, number>> = {
+  television: 8,
+  app_sound: 8,
+  singing: 4,
+  instrument: 4,
+  cat: 4,
+  siren: 4,
+  laughter: 2,
+};
+const MIN_FRAME_LOGIT = -0.5;
+
+/** Frame logits on each side that are averaged, because single ones flicker. */
 const SMOOTHING_RADIUS = 2;
-/** Chosen on the validation split: see docs/cry-detection.md. */
-const MIN_CRY_LOGIT = -0.63;
 
-function computeMean(values: number[]): number {
-  return sum(values) / values.length;
-}
-
-/** Log power relative to the clip's mean, which makes the detector independent of gain. */
-function computeNetworkInput({power, frameCount, bandCount}: Spectrogram): FeatureMap {
-  const valueCount = power.length;
-  const meanPower = power.reduce((total, bandPower) => total + bandPower) / valueCount + 1e-20;
-  const values = new Float32Array(valueCount);
-  const columns = new Int32Array(valueCount);
-  const positionStarts = new Int32Array(valueCount + 1);
-  for (let index = 0; index < valueCount; index++) {
-    values[index] = Math.log10(power[index] / meanPower + POWER_FLOOR) + 2;
-    columns[index] = index % bandCount;
-    positionStarts[index + 1] = index + 1;
-  }
-  return {frameCount, bandCount, channelCount: 1, values, columns, positionStarts};
-}
-
-function runNetwork({layers, outputWeights, outputBias}: Network, input: FeatureMap): number[] {
-  // The last layer has one band, so its positions are frames and its columns are channels.
-  const {frameCount, values, columns, positionStarts} = layers.reduce(applyLayer, input);
-  return range(frameCount).map(frame => {
-    const indices = range(positionStarts[frame], positionStarts[frame + 1]);
-    return outputBias + sum(indices, index => values[index] * outputWeights[columns[index]]);
-  });
-}
-
-/** The networks' mean log-odds of crying, one per `TIME_STRIDE` spectrogram frames. */
-export function computeCryLogits(spectrogram: Spectrogram): number[] {
-  const input = computeNetworkInput(spectrogram);
-  return zip(...loadNetworks().map(network => runNetwork(network, input))).map(computeMean);
+function computeCryProbability(labelLogits: number[]): number {
+  const odds = LABELS.map(
+    (label, index) => Math.exp(labelLogits[index]) * (LABEL_WEIGHTS[label] ?? 1),
+  );
+  return odds[LABELS.indexOf('cry')] / sum(odds);
 }
 
 /**
  * Whether each spectrogram frame holds crying. Pauses of up to a second, and the 0.3 s before and
- * after a bout, count as crying.
+ * after a bout, count as crying. No frame does when the clip as a whole is another sound.
  */
 export function detectCryFrames(spectrogram: Spectrogram): boolean[] {
-  const logits = computeCryLogits(spectrogram);
-  const smoothedLogits = logits.map((_, index) =>
-    computeMean(logits.slice(Math.max(index - SMOOTHING_RADIUS, 0), index + SMOOTHING_RADIUS + 1)),
+  const {labelLogits, frameLogits} = computeLogits(spectrogram);
+  const hasCry = computeCryProbability(labelLogits) >= MIN_CRY_PROBABILITY;
+  const smoothedLogits = frameLogits.map((_, index) =>
+    mean(frameLogits.slice(Math.max(index - SMOOTHING_RADIUS, 0), index + SMOOTHING_RADIUS + 1)),
   );
   return range(spectrogram.frameCount).map(
-    frame => smoothedLogits[Math.floor(frame / TIME_STRIDE)] > MIN_CRY_LOGIT,
+    frame => hasCry && smoothedLogits[Math.floor(frame / TIME_STRIDE)] > MIN_FRAME_LOGIT,
   );
 }

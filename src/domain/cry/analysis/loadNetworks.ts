@@ -3,7 +3,18 @@ import model from '../../../assets/models/cryDetector.json';
 import {splitIntoBlocks} from '../../audio/weightBlocks';
 import type {Layer} from './applyLayer';
 
-export type Network = {layers: Layer[]; outputWeights: number[]; outputBias: number};
+export type Output = {weights: number[]; bias: number};
+
+export type Network = {
+  layers: Layer[];
+  /** One per label, over the last layer's channel means and then its channel maxima. */
+  labelOutputs: Output[];
+  /** Over the channels of one frame of the last layer. */
+  frameOutput: Output;
+};
+
+/** The kinds of sound that the networks tell apart, such as `cry`, `laughter` and `cat`. */
+export const LABELS: string[] = model.labels;
 
 let cachedNetworks: Network[] | undefined;
 
