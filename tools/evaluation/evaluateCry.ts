@@ -1,5 +1,6 @@
-// Usage: npm run evaluate:cry -- <corpus_directory> [--sources <source,source,...>]
+// Usage: npm run evaluate:cry -- <corpus_directory> [--seed <integer>] [--sources <a,b,...>]
 // Measures the bundled detector on the validation split and under stress, and fails past a limit.
+// --seed draws other stress clips than those on which the thresholds were chosen.
 // With --sources, it measures every file of those sources, for a model trained without them.
 import {parseArgs} from 'node:util';
 import {groups, quantile} from 'd3-array';
@@ -25,7 +26,6 @@ import {
 } from './cry/stressConditions';
 
 type Result = ClipAnalysis & {category: string};
-/** A regression limit. docs/cry-detection.md lists the goals, three of which are stricter. */
 type Limit = {name: string; percent: number; maxPercent: number};
 
 /** Model-labelled, but the only negatives from the same phones as the cries. */
@@ -105,15 +105,15 @@ function evaluateValidationClips(clips: LabelledClip[]): Limit[] {
       percent: phone.falsePositiveRate,
       maxPercent: 20,
     },
-    {name: 'validation balanced error', percent: balancedError, maxPercent: 4},
+    {name: 'validation balanced error', percent: balancedError, maxPercent: 1.8},
   ];
 }
 
-function evaluateStressConditions(validationClips: LabelledClip[]): Limit[] {
+function evaluateStressConditions(validationClips: LabelledClip[], seed: number): Limit[] {
   const appSoundClips = loadAppSoundClips();
   const trustedClips = validationClips.filter(clip => clip.category !== PHONE_CATEGORY);
   const resultsByCondition = Object.fromEntries(
-    createStressConditions(trustedClips, appSoundClips).map(({name, clips, applyEffect}) => [
+    createStressConditions(trustedClips, appSoundClips, seed).map(({name, clips, applyEffect}) => [
       name,
       analyzeClips(clips, applyEffect),
     ]),
@@ -129,8 +129,8 @@ function evaluateStressConditions(validationClips: LabelledClip[]): Limit[] {
   const television = computeErrorRates(resultsByCondition[TELEVISION_CONDITION]);
   const appSounds = computeErrorRates(appSoundResults);
   return [
-    {name: 'stress balanced error', percent: balancedError, maxPercent: 7.5},
-    {name: 'false positives on television', percent: television.falsePositiveRate, maxPercent: 6},
+    {name: 'stress balanced error', percent: balancedError, maxPercent: 5},
+    {name: 'false positives on television', percent: television.falsePositiveRate, maxPercent: 1},
     {name: 'false positives on app sounds', percent: appSounds.falsePositiveRate, maxPercent: 0},
   ];
 }
@@ -143,7 +143,7 @@ function checkLimit({name, percent, maxPercent}: Limit): void {
   }
 }
 
-function evaluateDetector(corpusDirectory: string, sources: string[] | undefined): void {
+function evaluateDetector(corpusDirectory: string, seed: number, sources?: string[]): void {
   const rows = readManifest(corpusDirectory).filter(isEvaluated);
   const loadClips = (isSelected: (row: ManifestRow) => boolean): LabelledClip[] =>
     loadCorpusClips(corpusDirectory, rows.filter(isSelected));
@@ -159,18 +159,19 @@ function evaluateDetector(corpusDirectory: string, sources: string[] | undefined
   }
   printFeaturePercentiles(analyzeClips(loadClips(row => row.category === CRY_CATEGORY)));
   const clips = loadClips(row => row.split === 'validation');
-  [...evaluateValidationClips(clips), ...evaluateStressConditions(clips)].forEach(checkLimit);
+  [...evaluateValidationClips(clips), ...evaluateStressConditions(clips, seed)].forEach(checkLimit);
 }
 
 const {positionals, values} = parseArgs({
   allowPositionals: true,
-  options: {sources: {type: 'string'}},
+  options: {seed: {type: 'string', default: '1'}, sources: {type: 'string'}},
 });
-if (positionals.length === 1) {
-  evaluateDetector(positionals[0], values.sources?.split(','));
+const seed = Number(values.seed);
+if (positionals.length === 1 && Number.isInteger(seed)) {
+  evaluateDetector(positionals[0], seed, values.sources?.split(','));
 } else {
   console.error(
-    'Usage: npm run evaluate:cry -- <corpus_directory> [--sources <source,source,...>]',
+    'Usage: npm run evaluate:cry -- <corpus_directory> [--seed <integer>] [--sources <a,b,...>]',
   );
   process.exitCode = 2;
 }

@@ -17,7 +17,6 @@ export type StressCondition = {
   applyEffect: (samples: Float32Array) => Float32Array;
 };
 
-const SEED = 1;
 const NEGATIVES_PER_CATEGORY = 12;
 const TELEVISION_CLIP_COUNT = 200;
 export const SPEECH_CATEGORIES = ['adult_speech', 'child_speech', 'conversation'];
@@ -34,8 +33,9 @@ export function filterByCategory<Item extends {category: string}>(
 export function createStressConditions(
   validationClips: LabelledClip[],
   appSoundClips: LabelledClip[],
+  seed: number,
 ): StressCondition[] {
-  const random = createRandom(SEED);
+  const random = createRandom(seed);
   const speech = filterByCategory(validationClips, SPEECH_CATEGORIES);
   const music = filterByCategory(validationClips, ['music_vocal', 'music_instrumental']);
   const noise = filterByCategory(validationClips, ['ambient', 'machine']);
